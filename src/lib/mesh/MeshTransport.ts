@@ -1,0 +1,30 @@
+import type { Unsubscribe } from '../system/events';
+
+export type MeshStatus =
+  { state: 'stopped' | 'active' } | { state: 'unavailable'; reason: 'off' | 'denied' | 'unsupported' };
+
+export type ScanMode = 'foreground' | 'balanced' | 'saver';
+
+export type LinkId = number;
+
+export type PeerEvent =
+  /** An advertisement or traffic from a peer. `rssi` is null when the radio reports none. */
+  | { type: 'sighted'; peerId: string; rssi: number | null }
+  | { type: 'linked'; peerId: string; linkId: LinkId }
+  | { type: 'unlinked'; peerId: string; linkId: LinkId };
+
+export interface MeshTransport {
+  start(): void;
+  stop(): void;
+  setScanMode(scanMode: ScanMode): void;
+  getStatus(): MeshStatus;
+  onStatus(listener: (status: MeshStatus) => void): Unsubscribe;
+  getNearbyPeerCount(): number;
+  onNearbyPeerCount(listener: (peerCount: number) => void): Unsubscribe;
+  onPeer(listener: (event: PeerEvent) => void): Unsubscribe;
+  onPacket(listener: (packet: Uint8Array, linkId: LinkId) => void): Unsubscribe;
+  broadcast(packet: Uint8Array): void;
+  /** Resolves with whether the peer acknowledged the whole packet. */
+  send(linkId: LinkId, packet: Uint8Array): Promise<boolean>;
+  setInventoryDigest(digest: Uint8Array, isRelayEnabled: boolean): void;
+}

@@ -1,0 +1,6 @@
+/** Implemented by AsyncStorage for settings and by the keychain for secrets. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
