@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { colors, fontFamilies, maxFontScales, typography } from '../../design-system';
+import type { TextVariant } from '../../design-system';
+
+const DEFAULT_COLORS: Record<TextVariant, string> = {
+  display: colors.textPrimary,
+  title: colors.textPrimary,
+  headline: colors.textPrimary,
+  rowTitle: colors.textPrimary,
+  reading: colors.textBody,
+  body: colors.textBody,
+  control: colors.textPrimary,
+  caption: colors.textSecondary,
+  pill: colors.textPrimary,
+  label: colors.textSecondary,
+  mono: colors.textSecondary,
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: string;
+  weight?: keyof typeof fontFamilies;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactElement {
+  const isHeading = variant === 'display' || variant === 'title';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.text}
+      style={[
+        typography[variant],
+        // Shrinking lets text wrap inside a row.
+        { color: color ?? DEFAULT_COLORS[variant], flexShrink: 1 },
+        weight && { fontFamily: fontFamilies[weight] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
