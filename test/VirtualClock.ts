@@ -1,16 +1,30 @@
+import { nextTick } from 'node:process';
 import { setImmediate } from 'node:timers/promises';
 import type { CancelTimeout, Clock } from '../src/lib/system/Clock';
+import { MinHeap } from './MinHeap';
 
 interface Timer {
   dueAtMs: number;
-  callback: () => void;
+  /** Orders timers that are due at the same time. */
+  sequenceNumber: number;
+  /** Null once the timer has run or been cancelled. */
+  callback: (() => void) | null;
 }
 
 export const START_TIME_MS = Date.parse('2027-03-01T09:00:00Z');
 
+/** Node runs the next tick only when the microtask queue is empty, and far sooner than an immediate. */
+function settlePromiseChains(): Promise<void> {
+  return new Promise((resolve) => nextTick(resolve));
+}
+
 /** A clock that moves only through `advanceBy`. */
 export class VirtualClock implements Clock {
-  private timers: Timer[] = [];
+  private readonly timers = new MinHeap<Timer>(
+    (first, second) => first.dueAtMs - second.dueAtMs || first.sequenceNumber - second.sequenceNumber,
+  );
+  private nextSequenceNumber = 0;
+  private pendingTimerCount = 0;
 
   constructor(private timeMs = START_TIME_MS) {}
 
@@ -19,16 +33,15 @@ export class VirtualClock implements Clock {
   }
 
   getPendingTimerCount(): number {
-    return this.timers.length;
+    return this.pendingTimerCount;
   }
 
   scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout {
-    const timer = { dueAtMs: this.timeMs + Math.max(0, delayMs), callback };
-    const index = this.timers.findIndex((other) => other.dueAtMs > timer.dueAtMs);
-    this.timers.splice(index === -1 ? this.timers.length : index, 0, timer);
-    return () => {
-      this.timers = this.timers.filter((other) => other !== timer);
-    };
+    const dueAtMs = this.timeMs + Math.max(0, delayMs);
+    const timer: Timer = { dueAtMs, sequenceNumber: this.nextSequenceNumber++, callback };
+    this.timers.push(timer);
+    this.pendingTimerCount += 1;
+    return () => this.releaseTimer(timer);
   }
 
   yieldToEventLoop(): Promise<void> {
@@ -39,12 +52,22 @@ export class VirtualClock implements Clock {
   async advanceBy(durationMs: number): Promise<void> {
     const endMs = this.timeMs + durationMs;
     await setImmediate();
-    for (let timer = this.timers[0]; timer && timer.dueAtMs <= endMs; timer = this.timers[0]) {
-      this.timers.shift();
+    for (let timer = this.timers.peek(); timer && timer.dueAtMs <= endMs; timer = this.timers.peek()) {
+      this.timers.pop();
+      const { callback } = timer;
+      if (!callback) continue;
+
+      this.releaseTimer(timer);
       this.timeMs = timer.dueAtMs;
-      timer.callback();
-      await setImmediate();
+      callback();
+      await settlePromiseChains();
     }
     this.timeMs = endMs;
+    await setImmediate();
+  }
+
+  private releaseTimer(timer: Timer): void {
+    if (timer.callback) this.pendingTimerCount -= 1;
+    timer.callback = null;
   }
 }

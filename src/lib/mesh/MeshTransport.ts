@@ -18,6 +18,8 @@ export interface MeshTransport {
   stop(): void;
   setScanMode(scanMode: ScanMode): void;
   getStatus(): MeshStatus;
+  /** This phone's current random id on the mesh, in hex. */
+  getPeerId(): string;
   onStatus(listener: (status: MeshStatus) => void): Unsubscribe;
   getNearbyPeerCount(): number;
   onNearbyPeerCount(listener: (peerCount: number) => void): Unsubscribe;
@@ -26,5 +28,7 @@ export interface MeshTransport {
   broadcast(packet: Uint8Array): void;
   /** Resolves with whether the peer acknowledged the whole packet. */
   send(linkId: LinkId, packet: Uint8Array): Promise<boolean>;
+  /** Closes the link of a peer that broke the protocol, and refuses that peer for a while. */
+  dropLink(linkId: LinkId): void;
   setInventoryDigest(digest: Uint8Array, isRelayEnabled: boolean): void;
 }

@@ -1,0 +1,194 @@
+import type { CancelTimeout, Clock } from '../system/Clock';
+import type { RandomSource } from '../system/RandomSource';
+import { calculateBackoffMs } from './backoff';
+import {
+  MAX_OFFERED_HASHES_PER_LINK,
+  MAX_REQUEST_FAILURES,
+  MAX_REQUESTS_PER_LINK,
+  REQUEST_RETRY_BACKOFF,
+  REQUEST_TIMEOUT_MS,
+  UNKNOWN_KEY_RETRY_DELAY_MS,
+} from './constants';
+import type { LinkId } from './MeshTransport';
+import type { OfferEntry } from './packetCodec';
+
+interface RequestSchedulerOptions {
+  clock: Clock;
+  random: RandomSource;
+  isMissing(hash: string): boolean;
+  sendRequest(linkId: LinkId, hashes: string[]): void;
+}
+
+interface Offer {
+  /** Lower is requested sooner. */
+  rank: number;
+  failureCount: number;
+  retryAtMs: number;
+}
+
+/** A linked peer and the items that it holds and this phone lacks. */
+interface Source {
+  linkId: LinkId;
+  offers: Map<string, Offer>;
+  failureCount: number;
+}
+
+interface Request {
+  source: Source;
+  /** Infinity once the item has arrived and is waiting for verification. */
+  deadlineMs: number;
+}
+
+/** Requests each missing item from one peer at a time, most urgent first, and from another after a failure. */
+export class RequestScheduler {
+  private readonly sources = new Map<LinkId, Source>();
+  private readonly requests = new Map<string, Request>();
+  private cancelTimeout: CancelTimeout | null = null;
+
+  constructor(private readonly options: RequestSchedulerOptions) {}
+
+  /** Within a priority, an item that the peer has just gained (`isNew`) overtakes its backlog. */
+  addOffers(linkId: LinkId, entries: OfferEntry[], isNew: boolean): void {
+    const source = this.sources.get(linkId) ?? { linkId, offers: new Map<string, Offer>(), failureCount: 0 };
+    this.sources.set(linkId, source);
+    for (const { hash, priority } of entries) {
+      if (source.offers.size >= MAX_OFFERED_HASHES_PER_LINK) break;
+      if (source.offers.has(hash) || !this.options.isMissing(hash)) continue;
+      source.offers.set(hash, { rank: 2 * priority + (isNew ? 0 : 1), failureCount: 0, retryAtMs: 0 });
+    }
+    this.dispatchRequests();
+  }
+
+  hasOffer(linkId: LinkId, hash: string): boolean {
+    return this.sources.get(linkId)?.offers.has(hash) ?? false;
+  }
+
+  /** Stops the timeout. The request keeps its slot, so that a backlog arrives no faster than it is verified. */
+  markReceived(hash: string, linkId: LinkId): void {
+    const request = this.requests.get(hash);
+    if (request?.source.linkId === linkId) request.deadlineMs = Infinity;
+  }
+
+  /** Forgets items that are no longer missing. */
+  removeHashes(hashes: string[]): void {
+    for (const hash of hashes) {
+      this.requests.delete(hash);
+      for (const source of this.sources.values()) source.offers.delete(hash);
+    }
+    this.dispatchRequests();
+  }
+
+  /** Postpones an alert whose signing key is unknown. No other peer's copy would verify either. */
+  deferHash(hash: string): void {
+    this.requests.delete(hash);
+    for (const { offers } of this.sources.values()) {
+      const offer = offers.get(hash);
+      if (offer) this.recordFailure(offers, hash, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
+    }
+    this.dispatchRequests();
+  }
+
+  /** Makes every postponed item due, as when a new key record may let it verify. */
+  retryDeferredHashes(): void {
+    for (const { offers } of this.sources.values()) {
+      for (const offer of offers.values()) offer.retryAtMs = 0;
+    }
+    this.dispatchRequests();
+  }
+
+  /** Turns to other peers for the items that this link has yet to deliver. */
+  failRequests(linkId: LinkId): void {
+    for (const request of this.requests.values()) {
+      if (request.source.linkId === linkId && request.deadlineMs !== Infinity) request.deadlineMs = 0;
+    }
+    this.dispatchRequests();
+  }
+
+  removeLink(linkId: LinkId): void {
+    this.sources.delete(linkId);
+    for (const [hash, request] of this.requests) {
+      if (request.source.linkId === linkId) this.requests.delete(hash);
+    }
+    this.dispatchRequests();
+  }
+
+  clear(): void {
+    this.sources.clear();
+    this.requests.clear();
+    this.cancelTimeout?.();
+  }
+
+  private dispatchRequests(): void {
+    const nowMs = this.options.clock.getTimeMs();
+    this.expireRequests(nowMs);
+
+    // Peers that withhold items are asked last, so they cannot take turns at delaying one.
+    const sources = [...this.sources.values()].sort(
+      (first, second) => first.failureCount - second.failureCount,
+    );
+    for (const source of sources) {
+      const hashes = this.selectHashes(source, nowMs);
+      if (hashes.length === 0) continue;
+      for (const hash of hashes) this.requests.set(hash, { source, deadlineMs: nowMs + REQUEST_TIMEOUT_MS });
+      this.options.sendRequest(source.linkId, hashes);
+    }
+    this.scheduleNextDispatch(nowMs);
+  }
+
+  private expireRequests(nowMs: number): void {
+    for (const [hash, { source, deadlineMs }] of this.requests) {
+      if (deadlineMs > nowMs) continue;
+      this.requests.delete(hash);
+      source.failureCount += 1;
+      const offer = source.offers.get(hash);
+      if (offer) this.recordFailure(source.offers, hash, offer, 0);
+    }
+  }
+
+  private recordFailure(offers: Map<string, Offer>, hash: string, offer: Offer, minDelayMs: number): void {
+    const { clock, random } = this.options;
+    offer.failureCount += 1;
+    const backoffMs = calculateBackoffMs(
+      REQUEST_RETRY_BACKOFF,
+      offer.failureCount,
+      random.generateFraction(),
+    );
+    offer.retryAtMs = clock.getTimeMs() + Math.max(minDelayMs, backoffMs);
+    if (offer.failureCount >= MAX_REQUEST_FAILURES) offers.delete(hash);
+  }
+
+  private selectHashes(source: Source, nowMs: number): string[] {
+    let freeSlotCount = MAX_REQUESTS_PER_LINK;
+    for (const request of this.requests.values()) {
+      if (request.source === source) freeSlotCount -= 1;
+    }
+    if (freeSlotCount === 0) return [];
+
+    const dueOffers = [...source.offers]
+      .filter(([hash, offer]) => offer.retryAtMs <= nowMs && !this.requests.has(hash))
+      .sort(([, first], [, second]) => first.rank - second.rank);
+    const hashes: string[] = [];
+    for (const [hash] of dueOffers) {
+      if (hashes.length === freeSlotCount) break;
+      if (this.options.isMissing(hash)) hashes.push(hash);
+      else source.offers.delete(hash);
+    }
+    return hashes;
+  }
+
+  private scheduleNextDispatch(nowMs: number): void {
+    let dueAtMs = Infinity;
+    for (const { deadlineMs } of this.requests.values()) dueAtMs = Math.min(dueAtMs, deadlineMs);
+    for (const { offers } of this.sources.values()) {
+      for (const { retryAtMs } of offers.values()) {
+        if (retryAtMs > nowMs) dueAtMs = Math.min(dueAtMs, retryAtMs);
+      }
+    }
+
+    this.cancelTimeout?.();
+    this.cancelTimeout =
+      dueAtMs === Infinity
+        ? null
+        : this.options.clock.scheduleTimeout(() => this.dispatchRequests(), dueAtMs - nowMs);
+  }
+}
