@@ -2,15 +2,32 @@ openapi: 3.1.0
 info:
   title: Beaconline API
   version: 1.0.0
-  description: Issuer sign-in, the alert feed and push registration. String lengths count Unicode code points.
+  description: |
+    Issuer sign-in, the alert feed, push and the CAP export.
+
+    - String lengths count Unicode code points.
+    - Every error is an `ErrorResponse`, including 404 for an unknown route and 405 for an unknown method.
+    - Responses carry `Cache-Control: no-store`, so `Date` is always the server's current time.
+    - CORS exposes `Date`, `Next-Since`, `Link` and `Retry-After`.
 servers:
   - url: /
+tags:
+  - { name: auth, description: Issuer sign-in. }
+  - { name: alerts, description: Publishing alerts and reading the feed. }
+  - { name: keys, description: Key records signed by the authority key. }
+  - { name: push, description: Registration for the push socket. }
+  - { name: socket, description: The push socket. }
+  - { name: cap, description: The alerts in the Common Alerting Protocol 1.2. }
+  - { name: health, description: Probes for a supervisor or load balancer. }
 paths:
   /auth/login:
     post:
       operationId: signIn
       tags: [auth]
       summary: Sign in and register the phone's signing key
+      description: >-
+        `email` ignores case and surrounding spaces. Without `publicKey`, the response describes the account's
+        newest unrevoked key, or has null for `keyId` and `issuerKey`. A token expires after 90 days without use.
       requestBody:
         required: true
         content:
@@ -22,7 +39,21 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SignInResponse' }
-        '401': { $ref: '#/components/responses/Error' }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '401':
+          description: The email is unknown, the password is wrong or the account is disabled.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ErrorResponse' }
+        '409':
+          description: The public key is revoked or belongs to another account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ErrorResponse' }
+        '413': { $ref: '#/components/responses/BodyTooLarge' }
+        '415': { $ref: '#/components/responses/UnsupportedMediaType' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /auth/logout:
     post:
       operationId: signOut
@@ -30,23 +61,41 @@ paths:
       summary: Invalidate the token
       security: [{ bearerAuth: [] }]
       responses:
-        '204': { description: Signed out. }
+        '204': { description: Signed out. Alerts already sent stay valid. }
+        '401': { $ref: '#/components/responses/InvalidToken' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /alerts:
     get:
       operationId: listAlerts
       tags: [alerts]
       summary: Read one page of the feed
+      description: >-
+        Receive times increase strictly in commit order, so a client that repeats the request with `since` set to
+        `Next-Since` sees every later alert exactly once.
       parameters:
         - name: since
           in: query
+          description: Without it, the page holds unexpired alerts only. With it, expired alerts are included.
           allowReserved: true
           schema: { type: string, format: date-time }
       responses:
         '200':
           description: At most 500 alerts that the server received after `since`, oldest first.
+          headers:
+            Next-Since:
+              description: The `since` of the next request. Present on every page, even an empty one.
+              required: true
+              schema: { type: string, format: date-time }
+            Link:
+              description: Has `rel="next"`, and is present only while more alerts remain.
+              schema: { type: string }
           content:
             application/json:
               schema: { type: array, items: { $ref: '#/components/schemas/Alert' } }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
     post:
       operationId: postAlert
       tags: [alerts]
@@ -58,7 +107,17 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Alert' }
       responses:
-        '201': { description: Stored. }
+        '200': { description: The same alert was already stored. }
+        '201': { description: Stored durably and pushed to subscribers. }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '401': { $ref: '#/components/responses/InvalidToken' }
+        '403': { $ref: '#/components/responses/KeyRefused' }
+        '409': { $ref: '#/components/responses/AlertIdInUse' }
+        '413': { $ref: '#/components/responses/BodyTooLarge' }
+        '415': { $ref: '#/components/responses/UnsupportedMediaType' }
+        '422': { $ref: '#/components/responses/AlertRefused' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /relayed-alerts:
     post:
       operationId: postRelayedAlert
@@ -70,7 +129,16 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Alert' }
       responses:
-        '201': { description: Stored. }
+        '200': { description: The same alert was already stored. }
+        '201': { description: Stored durably and pushed to subscribers. }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '403': { $ref: '#/components/responses/KeyRefused' }
+        '409': { $ref: '#/components/responses/AlertIdInUse' }
+        '413': { $ref: '#/components/responses/BodyTooLarge' }
+        '415': { $ref: '#/components/responses/UnsupportedMediaType' }
+        '422': { $ref: '#/components/responses/AlertRefused' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /issuer-keys:
     get:
       operationId: listIssuerKeys
@@ -82,11 +150,16 @@ paths:
           content:
             application/json:
               schema: { type: array, items: { $ref: '#/components/schemas/IssuerKey' } }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /devices:
     post:
       operationId: registerDevice
       tags: [push]
       summary: Register a phone's push token
+      description: >-
+        `token` is a random secret that the phone generates. A registration is deleted 90 days after its last
+        subscription.
       requestBody:
         required: true
         content:
@@ -94,12 +167,166 @@ paths:
             schema: { $ref: '#/components/schemas/DeviceRegistration' }
       responses:
         '204': { description: Registered. }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/BodyTooLarge' }
+        '415': { $ref: '#/components/responses/UnsupportedMediaType' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /push:
+    get:
+      operationId: openPushSocket
+      tags: [socket]
+      summary: Receive new alerts and key records over a WebSocket
+      description: |
+        Messages are JSON text. A client pulls the feed after `subscribed`, which covers the time it was away.
+
+        | Sender | Message | Meaning |
+        |---|---|---|
+        | Client | `{"type":"subscribe","token":…}` | Once, within 10 s, with the token of `POST /devices` |
+        | Server | `{"type":"subscribed"}` | Every later change will be delivered, in commit order |
+        | Server | `{"type":"alert","alert":…}` | A new `Alert` |
+        | Server | `{"type":"issuerKey","issuerKey":…}` | A new or revoked `IssuerKey`, ahead of alerts that need it |
+        | Client | `{"type":"ping"}` | Answered by `{"type":"pong"}` |
+
+        | Close code | Cause |
+        |---|---|
+        | 1001 | The instance is shutting down |
+        | 1006 | The client stopped reading, or did not answer a WebSocket ping |
+        | 1009 | A message exceeded 1,024 bytes |
+        | 1013 | The token could not be checked because the database is unavailable |
+        | 4400 | An unknown or malformed message, or a second `subscribe` |
+        | 4401 | The token is not registered; call `POST /devices` again |
+        | 4408 | No subscription within 10 s |
+        | 4429 | More than 60 messages in 30 s |
+      responses:
+        '101': { description: The WebSocket is open. }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '426':
+          description: The request is not a WebSocket handshake.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ErrorResponse' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+  /cap/feed.atom:
+    get:
+      operationId: getCapFeed
+      tags: [cap]
+      summary: List the CAP messages of unexpired alerts
+      description: A cancelled alert is replaced by its `Cancel` message, so a new consumer never sounds it.
+      responses:
+        '200':
+          description: An Atom feed, newest first. Each entry links to its CAP document.
+          content:
+            application/atom+xml:
+              schema: { type: string }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /cap/alerts/{id}.xml:
+    get:
+      operationId: getCapAlert
+      tags: [cap]
+      summary: Read one alert as a CAP message
+      description: >-
+        A cancellation is a `Cancel` message that references its target. An alert whose key was revoked becomes a
+        `Cancel` message with the identifier `{id}.revoked`, which references the original.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Uuid' }
+      responses:
+        '200':
+          description: A CAP 1.2 document.
+          content:
+            application/cap+xml:
+              schema: { type: string }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '404':
+          description: No alert has this id, or it is a cancellation whose target is unknown or another issuer's.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ErrorResponse' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /healthz:
+    get:
+      operationId: checkLiveness
+      tags: [health]
+      summary: Check that the process is alive
+      responses:
+        '200': { $ref: '#/components/responses/Healthy' }
+  /readyz:
+    get:
+      operationId: checkReadiness
+      tags: [health]
+      summary: Check that the database is reachable
+      responses:
+        '200': { $ref: '#/components/responses/Healthy' }
+        '503': { $ref: '#/components/responses/Unavailable' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer }
+  headers:
+    RetryAfter:
+      description: Seconds to wait before the next attempt.
+      required: true
+      schema: { type: integer, minimum: 1 }
   responses:
-    Error:
-      description: The request was refused.
+    Healthy:
+      description: The check passed.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [status]
+            properties:
+              status: { type: string, enum: [ok] }
+    BadRequest:
+      description: The request is malformed. The message names the field.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    InvalidToken:
+      description: The bearer token is missing, unknown, expired or ended by a revocation.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    KeyRefused:
+      description: The signing key is unknown, revoked or another issuer's.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    AlertIdInUse:
+      description: An alert with other content has this id.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    BodyTooLarge:
+      description: The body exceeds 16 KiB.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    UnsupportedMediaType:
+      description: The body is not uncompressed `application/json`.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    AlertRefused:
+      description: The signature or the lifetime is invalid, or `issuedAt` is over 10 minutes ahead.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    TooManyRequests:
+      description: The client's address has exceeded a rate limit.
+      headers:
+        Retry-After: { $ref: '#/components/headers/RetryAfter' }
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+    Unavailable:
+      description: The database is unreachable.
+      headers:
+        Retry-After: { $ref: '#/components/headers/RetryAfter' }
       content:
         application/json:
           schema: { $ref: '#/components/schemas/ErrorResponse' }
