@@ -1,0 +1,60 @@
+import { Router } from 'express';
+import type { Response } from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { authenticateSession } from '../auth/sessions.js';
+import { HttpError, httpErrors } from '../http/httpErrors.js';
+import type { ServerContext } from '../ServerContext.js';
+import type { Alert } from './alert.js';
+import { readFeedPage } from './feed.js';
+import { publishAlert } from './publishAlert.js';
+import type { PublishResult } from './publishAlert.js';
+
+function parseSince(text: string | undefined): Date | undefined {
+  if (text === undefined) return undefined;
+  const since = new Date(text);
+  // The date-time format also admits leap seconds, which Date does not.
+  if (Number.isNaN(since.getTime())) throw httpErrors.invalidField('since', 'is not a calendar date');
+  return since;
+}
+
+export function createAlertsRouter({ database, config, metrics, addressPolicy }: ServerContext): Router {
+  // A verification takes milliseconds of CPU time, and /relayed-alerts is open to anyone.
+  const invalidSignatureLimiter = new RateLimiterMemory({
+    points: config.INVALID_SIGNATURES_PER_MINUTE,
+    duration: 60,
+  });
+  const router = Router();
+
+  function sendPublishResult(response: Response, result: PublishResult): void {
+    if (result === 'stored') metrics.storedAlerts.inc();
+    response.status(result === 'stored' ? 201 : 200).end();
+  }
+
+  router.get('/alerts', async (request, response) => {
+    const page = await readFeedPage(database, parseSince(request.query.since as string | undefined));
+    const nextSince = page.nextSince.toISOString();
+    response.set('Next-Since', nextSince);
+    if (page.hasMore) response.links({ next: `/alerts?since=${nextSince}` });
+    response.type('json').send(`[${page.alertJsons.join(',')}]`);
+  });
+
+  router.post('/alerts', async (request, response) => {
+    const session = await authenticateSession(database, request.headers.authorization);
+    const sender = { ...session, address: addressPolicy.getClientAddress(request) };
+    sendPublishResult(response, await publishAlert(database, request.body as Alert, sender));
+  });
+
+  router.post('/relayed-alerts', async (request, response) => {
+    const address = addressPolicy.getClientAddress(request);
+    const failures = await invalidSignatureLimiter.get(address);
+    if (failures?.remainingPoints === 0) throw httpErrors.tooManyRequests(failures.msBeforeNext);
+    try {
+      sendPublishResult(response, await publishAlert(database, request.body as Alert));
+    } catch (error) {
+      if (error instanceof HttpError && error.status === 422) await invalidSignatureLimiter.penalty(address);
+      throw error;
+    }
+  });
+
+  return router;
+}

@@ -1,0 +1,22 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/errors.js';
+import { HttpError, httpErrors } from './httpErrors.js';
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  function toHttpError(error: unknown): HttpError {
+    if (error instanceof HttpError) return error;
+    if (isDatabaseUnavailable(error)) {
+      logger.warn({ error }, 'The database is unavailable');
+      return httpErrors.unavailable();
+    }
+    logger.error({ error }, 'Unexpected error');
+    return httpErrors.internalError();
+  }
+
+  return (error, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, headers, message } = toHttpError(error);
+    response.status(status).set(headers).json({ message });
+  };
+}

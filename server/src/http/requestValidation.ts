@@ -1,0 +1,93 @@
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import { error as validatorErrors, middleware as createOpenApiValidator } from 'express-openapi-validator';
+import { httpErrors } from './httpErrors.js';
+import type { HttpError } from './httpErrors.js';
+
+const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
+
+// The largest valid alert, with every character written as a \u escape, is under 10 KiB.
+const MAX_BODY_BYTE_COUNT = 16 * 1024;
+
+// With the u flag, \p{Cs} matches unpaired surrogates only.
+const FORBIDDEN_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/u;
+
+/** Replaces the validator's wording where it quotes a regular expression or omits the field. */
+const PROBLEM_BY_KEYWORD: Partial<Record<string, string>> = {
+  required: 'is required',
+  additionalProperties: 'is not a known field',
+  pattern: 'is not in the expected format',
+  minLength: 'is too short',
+};
+
+/** An error of the body parser or the validator. */
+interface RejectedRequest extends Error {
+  status?: number;
+  type?: string;
+  headers?: Record<string, string>;
+}
+
+function describeSchemaViolation({
+  errors: [violation],
+}: InstanceType<typeof validatorErrors.BadRequest>): HttpError {
+  const keyword = violation?.errorCode?.split('.')[0];
+  if (violation === undefined || keyword === undefined) {
+    return httpErrors.malformedRequest(violation?.message ?? 'it does not follow the API contract');
+  }
+  // The path has the form /body/title or /query/since.
+  const field = violation.path.split('/').at(-1) || 'body';
+  return httpErrors.invalidField(
+    field,
+    PROBLEM_BY_KEYWORD[keyword] ?? violation.message.replace('NOT', 'not'),
+  );
+}
+
+function translateError(error: RejectedRequest): Error {
+  if (error instanceof validatorErrors.BadRequest) return describeSchemaViolation(error);
+  switch (error.status) {
+    case 400:
+      // The parser's own message quotes the body, which can hold a password.
+      return httpErrors.malformedRequest(
+        error.type === 'entity.parse.failed' ? 'the body is not a JSON object' : error.message,
+      );
+    case 401:
+      return httpErrors.invalidToken();
+    case 404:
+      return httpErrors.routeNotFound();
+    case 405:
+      return httpErrors.methodNotAllowed(error.headers);
+    case 413:
+      return httpErrors.bodyTooLarge(MAX_BODY_BYTE_COUNT);
+    case 415:
+      return httpErrors.unsupportedMediaType();
+    default:
+      return error;
+  }
+}
+
+/** Parses the body and checks the request against openapi.yaml, so that routes can rely on its schemas. */
+export function createRequestValidation(): (RequestHandler | ErrorRequestHandler)[] {
+  const handleRejection: ErrorRequestHandler = (error: RejectedRequest, _request, _response, next) =>
+    next(translateError(error));
+
+  return [
+    express.json({ limit: MAX_BODY_BYTE_COUNT, inflate: false }),
+    ...createOpenApiValidator({
+      apiSpec: OPENAPI_PATH,
+      // The default mode accepts 31 February.
+      ajvFormats: { mode: 'full' },
+      fileUploader: false,
+    }),
+    handleRejection,
+  ];
+}
+
+/** Refuses control characters other than line feed, and unpaired surrogates, in each value of `fields`. */
+export function assertPlainText(fields: Record<string, string>): void {
+  for (const [field, text] of Object.entries(fields)) {
+    if (FORBIDDEN_CHARACTER_PATTERN.test(text)) {
+      throw httpErrors.invalidField(field, 'contains a control character or an incomplete character');
+    }
+  }
+}
