@@ -5,10 +5,12 @@ export interface SystemRestrictions {
   /** The user has turned off the sound of the app's notifications or of its Critical channel. */
   isAlarmMuted: boolean;
   isBatteryOptimized: boolean;
+  /** Location services are off, which also stops Bluetooth scans on Android 11 and earlier. */
+  isLocationOff: boolean;
 }
 
 export type SystemSettingsPage =
-  'app' | 'notifications' | 'doNotDisturb' | 'batteryOptimization' | 'bluetooth';
+  'app' | 'notifications' | 'doNotDisturb' | 'batteryOptimization' | 'bluetooth' | 'location';
 
 export interface SystemSettings {
   getRestrictions(): Promise<SystemRestrictions>;
