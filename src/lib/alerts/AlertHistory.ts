@@ -1,0 +1,82 @@
+import type { IssuerSession } from '../issuer/issuerSessionFormat';
+import type { ReadonlyValue } from '../system/ObservableValue';
+import type { ServerClock } from '../system/ServerClock';
+import type { AlertRepository } from './AlertRepository';
+import type { AlertStore } from './AlertStore';
+import type { ReceivedAlert } from './ReceivedAlert';
+import type { TombstoneRepository } from './TombstoneRepository';
+
+export const MAX_STORED_ALERT_COUNT = 5_000;
+export const MAX_UNKNOWN_KEY_ALERT_COUNT = 50;
+
+interface AlertHistoryOptions {
+  alertStore: AlertStore;
+  alertRepository: AlertRepository;
+  tombstones: TombstoneRepository;
+  issuerSession: ReadonlyValue<IssuerSession | null>;
+  serverClock: ServerClock;
+}
+
+/** The user's actions on stored alerts, and the retention limits. */
+export class AlertHistory {
+  constructor(private readonly options: AlertHistoryOptions) {}
+
+  markAlertRead(alertId: string): void {
+    this.options.alertStore.updateAlert(alertId, { read: true });
+  }
+
+  deleteAlert(alertId: string): void {
+    this.removeAlerts(this.options.alertStore.getAlerts([alertId]));
+  }
+
+  clearHistory(): void {
+    const { alertRepository, alertStore } = this.options;
+    this.removeAlerts(
+      alertStore.findAlerts(
+        alertRepository.listClearableIds(),
+        ({ alert, state }) => alert.cancelsId === null || state === 'expired',
+      ),
+    );
+  }
+
+  pruneAlerts(): void {
+    const { alertRepository, alertStore } = this.options;
+    const excessUnknownKeyIds = alertRepository.listUnknownKeyIds().slice(MAX_UNKNOWN_KEY_ALERT_COUNT);
+    alertStore.deleteAlerts(alertStore.getAlerts(excessUnknownKeyIds));
+
+    const excessRowCount = alertRepository.countRows() - MAX_STORED_ALERT_COUNT;
+    if (excessRowCount > 0) {
+      alertStore.deleteAlerts(alertStore.getAlerts(alertRepository.listPrunableIds(excessRowCount)));
+    }
+  }
+
+  private removeAlerts(removedAlerts: ReceivedAlert[]): void {
+    const { alertStore, serverClock, tombstones } = this.options;
+    const deletedAlerts: ReceivedAlert[] = [];
+    for (const stored of removedAlerts) {
+      if (this.isNeededByIssuer(stored)) {
+        alertStore.stageAlert({ ...stored, isHidden: true });
+      } else {
+        deletedAlerts.push(stored);
+      }
+    }
+    alertStore.commitChanges();
+
+    // A forgery gets no tombstone, which would block the genuine alert with the same id.
+    const nowMs = serverClock.getTimeMs();
+    const unexpiredVerifiedAlerts = deletedAlerts.filter(
+      ({ alert, verification }) => verification === 'verified' && Date.parse(alert.expiresAt) > nowMs,
+    );
+    alertStore.deleteAlerts(deletedAlerts, () => {
+      tombstones.deleteExpiredTombstones(nowMs);
+      unexpiredVerifiedAlerts.forEach((stored) => tombstones.saveTombstone(stored));
+    });
+  }
+
+  private isNeededByIssuer({ alert, isOwn, state, uploadState, verification }: ReceivedAlert): boolean {
+    const isCancellable =
+      state === 'active' && alert.issuerId === this.options.issuerSession.getValue()?.issuerId;
+    const awaitsUpload = isOwn && uploadState === 'queued';
+    return verification === 'verified' && (isCancellable || awaitsUpload);
+  }
+}

@@ -1,0 +1,123 @@
+import { createNanoEvents } from 'nanoevents';
+import { hashMeshItem } from '../crypto/canonicalJson';
+import type { Counter } from '../db/Counter';
+import type { KeyRing } from '../keys/KeyRing';
+import type { IngestionOutcome } from '../mesh/MeshInventory';
+import type { ServerClock } from '../system/ServerClock';
+import type { Alert } from './alert';
+import type { AlertHistory } from './AlertHistory';
+import type { AlertLifecycle } from './AlertLifecycle';
+import { calculateExpiryMs } from './alertState';
+import type { AlertStore, CommitOptions } from './AlertStore';
+import type { DeliveryRoute, ReceivedAlert, Verification } from './ReceivedAlert';
+import type { TombstoneRepository } from './TombstoneRepository';
+import { isIdenticalRecord, parseAlert } from './validation';
+
+export interface AlertSource {
+  via: DeliveryRoute;
+  hops: number;
+  /** Signed on this phone just now. */
+  isOwn?: boolean;
+}
+
+export const ONLINE_SOURCE: AlertSource = { via: 'online', hops: 0 };
+
+interface AlertIngestionOptions {
+  alertStore: AlertStore;
+  lifecycle: AlertLifecycle;
+  history: AlertHistory;
+  tombstones: TombstoneRepository;
+  keyRing: KeyRing;
+  invalidSignatureCounter: Counter;
+  serverClock: ServerClock;
+}
+
+function isFromServer({ via, isOwn }: AlertSource): boolean {
+  return via === 'online' && !isOwn;
+}
+
+/** The one path into the store, whether an alert is pushed, pulled, relayed or sent from this phone. */
+export class AlertIngestion {
+  readonly events = createNanoEvents<{ unknownKey: () => void }>();
+
+  constructor(private readonly options: AlertIngestionOptions) {}
+
+  ingestAlert(input: unknown, source: AlertSource, commitOptions?: CommitOptions): IngestionOutcome {
+    const { alertStore, history, invalidSignatureCounter, keyRing } = this.options;
+    const alert = parseAlert(input);
+    const outcome = alert ? this.stageAlert(alert, source) : 'invalid';
+    alertStore.commitChanges(commitOptions);
+
+    if (outcome === 'invalid') {
+      invalidSignatureCounter.incrementCount();
+    } else if (outcome !== 'duplicate') {
+      history.pruneAlerts();
+    }
+    if (alert && !keyRing.getKey(alert.keyId)) {
+      this.events.emit('unknownKey');
+    }
+    return outcome;
+  }
+
+  private stageAlert(alert: Alert, source: AlertSource): IngestionOutcome {
+    const { alertStore, keyRing, tombstones } = this.options;
+    const stored = alertStore.getAlert(alert.id);
+    if (stored && isIdenticalRecord(stored.alert, alert)) {
+      this.stageDuplicate(stored, source);
+      return stored.verification === 'verified' ? 'duplicate' : stored.verification;
+    }
+    const hash = hashMeshItem(alert);
+    const tombstone = tombstones.findTombstone(alert.id);
+    if (tombstone?.hash === hash) {
+      return 'duplicate';
+    }
+
+    const verification = keyRing.verifyAlert(alert);
+    if (verification === 'invalid') {
+      return 'invalid';
+    }
+    const isIdTaken =
+      stored?.verification === 'verified' || (tombstone && !keyRing.isRevoked(tombstone.keyId));
+    if (isIdTaken) {
+      return verification === 'unknownKey' ? 'invalid' : 'duplicate';
+    }
+    if (verification === 'verified' || !stored) {
+      this.stageNewAlert(alert, hash, verification, source);
+    }
+    return verification === 'verified' ? 'accepted' : verification;
+  }
+
+  private stageNewAlert(alert: Alert, hash: string, verification: Verification, source: AlertSource): void {
+    const { via, hops, isOwn = false } = source;
+    const receivedAtMs = this.options.serverClock.getTimeMs();
+    this.options.lifecycle.stageAlert({
+      alert,
+      hash,
+      verification,
+      via,
+      hops,
+      isOwn,
+      receivedAtMs,
+      expiresAtMs: calculateExpiryMs(alert, receivedAtMs),
+      relayCount: 0,
+      isHidden: false,
+      // The sender's own phone stays silent: its owner may be hiding during a lockdown.
+      read: isOwn,
+      notificationState: isOwn ? 'closed' : 'none',
+      uploadState: isFromServer(source) ? 'uploaded' : 'queued',
+      uploadFailureMessage: null,
+    });
+  }
+
+  private stageDuplicate(stored: ReceivedAlert, source: AlertSource): void {
+    const hasFewerHops = source.hops < stored.hops;
+    const provesUpload = isFromServer(source) && stored.uploadState !== 'uploaded';
+    if (hasFewerHops || provesUpload) {
+      this.options.alertStore.stageAlert({
+        ...stored,
+        ...(hasFewerHops && { hops: source.hops, via: source.via }),
+        ...(provesUpload && { uploadState: 'uploaded', uploadFailureMessage: null }),
+      });
+    }
+  }
+}

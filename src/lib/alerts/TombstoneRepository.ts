@@ -1,0 +1,52 @@
+import { and, eq, gt, lte, notExists } from 'drizzle-orm';
+import { alerts, tombstones } from '../db/schema';
+import type { SqliteDatabase } from '../db/SqliteDatabase';
+import type { ReceivedAlert } from './ReceivedAlert';
+
+export type Tombstone = typeof tombstones.$inferSelect;
+
+/** Remembers deleted alerts, so that the feed and the mesh do not bring them back. */
+export class TombstoneRepository {
+  constructor(private readonly database: SqliteDatabase) {}
+
+  saveTombstone({ alert, hash }: ReceivedAlert): void {
+    const { id, issuerId, keyId } = alert;
+    const row = { id, hash, issuerId, keyId, expiresAtMs: Date.parse(alert.expiresAt) };
+    this.database
+      .insert(tombstones)
+      .values(row)
+      .onConflictDoUpdate({ target: tombstones.id, set: row })
+      .run();
+  }
+
+  findTombstone(alertId: string): Tombstone | undefined {
+    return this.database.select().from(tombstones).where(eq(tombstones.id, alertId)).get();
+  }
+
+  hasHash(hash: string): boolean {
+    return this.database.select().from(tombstones).where(eq(tombstones.hash, hash)).get() !== undefined;
+  }
+
+  /** The tombstones of alerts that are neither expired nor cancelled. */
+  listActiveTombstones(nowMs: number): Tombstone[] {
+    const cancellations = this.database
+      .select({ id: alerts.id })
+      .from(alerts)
+      .where(
+        and(
+          eq(alerts.cancelsId, tombstones.id),
+          eq(alerts.issuerId, tombstones.issuerId),
+          eq(alerts.verification, 'verified'),
+        ),
+      );
+    return this.database
+      .select()
+      .from(tombstones)
+      .where(and(gt(tombstones.expiresAtMs, nowMs), notExists(cancellations)))
+      .all();
+  }
+
+  deleteExpiredTombstones(nowMs: number): void {
+    this.database.delete(tombstones).where(lte(tombstones.expiresAtMs, nowMs)).run();
+  }
+}
