@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TileMapProps } from '../components/map/TileMapProps';
+import type { SqliteDatabase } from '../lib/db/SqliteDatabase';
 import type { EngineDependencies } from '../lib/engine/EngineDependencies';
 import type { BackgroundTaskScheduler } from '../lib/system/BackgroundTaskScheduler';
 
@@ -30,5 +31,7 @@ export interface AppDependencies extends EngineDependencies {
   appInfo: AppInfo;
   backgroundTaskScheduler: BackgroundTaskScheduler;
   views: NativeViews;
-  restartApp(): void;
+  /** Opens the read-only geodata asset. */
+  openGeodataDatabase: () => Promise<SqliteDatabase>;
+  restartApp: () => void;
 }

@@ -23,8 +23,6 @@ export interface EngineDependencies {
   meshTransport: MeshTransport;
   /** Opens the phone's database and applies src/lib/db/migrations. */
   openDatabase: () => Promise<SqliteDatabase>;
-  /** Opens the read-only geodata asset. */
-  openGeodataDatabase: () => Promise<SqliteDatabase>;
   settingsStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   notifier: Notifier;
