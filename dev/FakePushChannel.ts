@@ -1,0 +1,66 @@
+import { createNanoEvents } from 'nanoevents';
+import type { Alert, IssuerKey } from '../src/lib/alerts/alert';
+import type { PushChannel } from '../src/lib/sync/PushChannel';
+import type { Clock } from '../src/lib/system/Clock';
+import type { Unsubscribe } from '../src/lib/system/events';
+
+interface PushEvents {
+  alert: (alert: unknown) => void;
+  issuerKey: (issuerKey: unknown) => void;
+  subscriptionChange: (isSubscribed: boolean) => void;
+  heartbeat: () => void;
+}
+
+/** Emits scripted alerts on demand or after a delay, and can fail registration. */
+export class FakePushChannel implements PushChannel {
+  private readonly events = createNanoEvents<PushEvents>();
+  private serverChannel: PushChannel | null = null;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly shouldFailRegistration: () => boolean,
+  ) {}
+
+  /** Delegates registration to `serverChannel`, and emits its messages beside the scripted ones. */
+  attachServerChannel(serverChannel: PushChannel): void {
+    this.serverChannel = serverChannel;
+    serverChannel.onAlert((alert) => this.events.emit('alert', alert));
+    serverChannel.onIssuerKey((issuerKey) => this.events.emit('issuerKey', issuerKey));
+    serverChannel.onSubscriptionChange((isSubscribed) =>
+      this.events.emit('subscriptionChange', isSubscribed),
+    );
+    serverChannel.onHeartbeat(() => this.events.emit('heartbeat'));
+  }
+
+  /** Emits `issuerKey` and then `alerts`, in order. */
+  pushAlerts(issuerKey: IssuerKey, alerts: Alert[], delayMs = 0): void {
+    this.clock.scheduleTimeout(() => {
+      this.events.emit('issuerKey', issuerKey);
+      alerts.forEach((alert) => this.events.emit('alert', alert));
+    }, delayMs);
+  }
+
+  async register(): Promise<string | null> {
+    return this.serverChannel && !this.shouldFailRegistration() ? this.serverChannel.register() : null;
+  }
+
+  unregister(): void {
+    this.serverChannel?.unregister();
+  }
+
+  onAlert(listener: PushEvents['alert']): Unsubscribe {
+    return this.events.on('alert', listener);
+  }
+
+  onIssuerKey(listener: PushEvents['issuerKey']): Unsubscribe {
+    return this.events.on('issuerKey', listener);
+  }
+
+  onSubscriptionChange(listener: PushEvents['subscriptionChange']): Unsubscribe {
+    return this.events.on('subscriptionChange', listener);
+  }
+
+  onHeartbeat(listener: PushEvents['heartbeat']): Unsubscribe {
+    return this.events.on('heartbeat', listener);
+  }
+}
