@@ -1,0 +1,51 @@
+import path from 'node:path';
+import { test } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import type { PreviewPhone } from '../../dev/preview/createPreviewPhone';
+import type { PhoneState } from '../../dev/preview/PhoneState';
+import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import type { Alert } from '../../src/lib/alerts/alert';
+import type { TabParamList } from '../../src/navigation/routes';
+import { captureSettledScreenshot } from './captureSettledScreenshot';
+
+/** One tab of the browser preview. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** Screens below the top of the stack stay in the DOM, so this matches visible text only. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** A string matches any part of the accessible name. */
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name });
+  }
+
+  async openTab(name: keyof TabParamList): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async setState(state: Partial<PhoneState>): Promise<void> {
+    await this.page.evaluate((fields) => window.previewPhone.store.setState(fields), state);
+  }
+
+  /** Every notification since launch, oldest first, so a repeated one appears twice. */
+  listNotifications(): Promise<PreviewPhone['notifier']['history']> {
+    return this.page.evaluate(() => window.previewPhone.notifier.history);
+  }
+
+  async receiveMeshAlert(alert: Alert, hops: number): Promise<void> {
+    await this.page.evaluate((packet) => window.previewPhone.radio.injectAlert(packet.alert, packet.hops), {
+      alert,
+      hops,
+    });
+  }
+
+  /** Writes screenshots/<project>/<name>.png. `isFullHeight` extends the phone until nothing scrolls. */
+  async captureScreenshot(name: string, { isFullHeight = false } = {}): Promise<void> {
+    const directoryName = test.info().project.name.replace('screenshots-', '');
+    const filePath = path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`);
+    await captureSettledScreenshot(this.page, filePath, isFullHeight);
+  }
+}
