@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../e2e/harness/findChromium';
 import { colors } from '../src/design-system/colors';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
 /** A warning beacon on a line. It fits in a circle of radius 50 around the origin. */
 function drawLogo(lampColor: string, lineColor: string): string {
@@ -38,7 +38,7 @@ const IMAGES = [
 ];
 
 async function generateAppImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const { name, sizePx, viewRadius, content, isOpaque } of IMAGES) {
       const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });

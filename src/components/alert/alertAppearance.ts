@@ -11,12 +11,7 @@ import { colors, severityColors } from '../../design-system';
 import type { Category, Severity } from '../../lib/alerts/alert';
 import type { DeliveryRoute, ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 
-export const SEVERITY_LABELS: Record<Severity, string> = {
-  low: 'Low',
-  medium: 'Medium',
-  high: 'High',
-  critical: 'Critical',
-};
+export { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   weather: 'Weather',

@@ -20,6 +20,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   hint?: string;
   error?: string;
+  /** Marks the field without a message, for an error that several fields share. */
+  isInvalid?: boolean;
   /** Turns red above `limit`. The field never truncates its text. */
   counter?: { count: number; limit: number };
   /** Shows a clear button while the field has text. */
@@ -35,6 +37,7 @@ export function TextField({
   icon,
   hint,
   error,
+  isInvalid = Boolean(error),
   counter,
   onClear,
   minLineCount = 3,
@@ -63,7 +66,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focused,
-          Boolean(error) && fieldStyles.invalid,
+          isInvalid && fieldStyles.invalid,
           (secureTextEntry || isClearable) && styles.boxWithButton,
         ]}
       >

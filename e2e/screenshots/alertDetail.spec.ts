@@ -1,0 +1,63 @@
+import { expect, SAMPLE_ALERTS, test } from '../harness';
+import type { AlertSeed, Phone } from '../harness';
+
+const HOUR_MS = 3_600_000;
+const LONGEST_TITLE = 'Evacuation order: leave the Sunset, Richmond and Parkside districts before 6 PM.';
+const LONGEST_BODY = [
+  'A wildfire is moving east from the Presidio and will reach these districts this evening. Leave now by 19th Avenue or Sunset Boulevard, heading south. Do not use the Great Highway.',
+  'Take medicine, documents, water, chargers and pets. Close all windows and doors, and turn off the gas if you can do so safely.',
+  'Shelters are open at the Cow Palace and at Skyline College. If you cannot leave by yourself, call 911 and hang a white cloth on your front door, so that rescue teams can find you more quickly.',
+].join('\n');
+
+const STATES: Record<string, AlertSeed> = {
+  inside: { ...SAMPLE_ALERTS.tsunami, via: 'mesh', hops: 3, ageMs: 180_000 },
+  near: SAMPLE_ALERTS.gasFire,
+  outside: { ...SAMPLE_ALERTS.wildfire, inArea: false },
+  expired: { ...SAMPLE_ALERTS.fog, ageMs: 7 * HOUR_MS, lifetimeMs: 6 * HOUR_MS },
+  cancelled: { ...SAMPLE_ALERTS.policeActivity, isCancelled: true, ageMs: HOUR_MS },
+  unverified: { ...SAMPLE_ALERTS.gasFire, verification: 'unknownKey', via: 'mesh', hops: 1 },
+  revoked: { ...SAMPLE_ALERTS.gasFire, verification: 'revokedKey' },
+  read: { ...SAMPLE_ALERTS.boilWater, read: true },
+  longest: { ...SAMPLE_ALERTS.tsunami, category: 'fire', title: LONGEST_TITLE, body: LONGEST_BODY },
+  'right-to-left': {
+    ...SAMPLE_ALERTS.boilWater,
+    title: 'اغلِ ماء الصنبور قبل الشرب 🚱',
+    body: 'اغلِ الماء لمدة دقيقة واحدة قبل الشرب أو الطبخ أو تنظيف الأسنان. 💧🔥 للمساعدة اتصل بالرقم 311.',
+  },
+};
+
+async function openAlert(phone: Phone, alertId: string): Promise<void> {
+  await expect(phone.getButton('Check for new alerts')).toBeVisible();
+  await phone.page.evaluate((id) => window.previewPhone.notifier.tapAlert(id), alertId);
+  await expect(phone.getButton('Back').first()).toBeVisible();
+}
+
+function createAlertId(index: number): string {
+  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+}
+
+test('each state of a received alert', async ({ openPhone }) => {
+  const alerts = Object.values(STATES).map((seed, index) => ({ ...seed, id: createAlertId(index) }));
+  const phone = await openPhone({ alerts, settings: { useLiveLocation: false } });
+
+  for (const [index, stateName] of Object.keys(STATES).entries()) {
+    await openAlert(phone, createAlertId(index));
+    await phone.captureScreenshot(`alert-detail-${stateName}`, { isFullHeight: stateName === 'longest' });
+    await phone.getButton('Back').click();
+  }
+
+  await openAlert(phone, createAlertId(alerts.length));
+  await expect(phone.getText('This alert is no longer stored.')).toBeVisible();
+  await phone.captureScreenshot('alert-detail-not-stored');
+});
+
+test('own alert', async ({ openPhone }) => {
+  const phone = await openPhone({ isSignedIn: true, alerts: [{ ...SAMPLE_ALERTS.tsunami, isOwn: true }] });
+  await phone.getButton(SAMPLE_ALERTS.tsunami.title).click();
+  await expect(phone.getButton('Cancel alert')).toBeVisible();
+  await phone.captureScreenshot('alert-detail-own');
+
+  await phone.getButton('Cancel alert').click();
+  await expect(phone.getText('Cancel this alert?')).toBeVisible();
+  await phone.captureScreenshot('alert-detail-cancel-confirmation');
+});

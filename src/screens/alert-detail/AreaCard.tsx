@@ -1,0 +1,42 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AreaMap } from '../../components/map/AreaMap';
+import { useAreaName } from '../../components/map/useAreaName';
+import { useUserLocations } from '../../components/map/useUserLocations';
+import { Card, Icon, Text } from '../../components/ui';
+import { spacing } from '../../design-system';
+import type { CircularArea } from '../../lib/geo/coordinates';
+import { formatRadius } from '../../lib/geo/formatGeography';
+import { describeProximity } from '../../lib/geo/proximity';
+
+/** Whether the area concerns the reader comes before the map, so that a small screen shows it first. */
+export function AreaCard({ area, color }: { area: CircularArea; color: string }): ReactElement {
+  const areaName = useAreaName(area);
+  const proximity = describeProximity(area, useUserLocations());
+  const radius = `${formatRadius(area.radiusKm)} radius`;
+  return (
+    <Card isPadded={false}>
+      <View accessible style={styles.summary}>
+        {proximity?.isInside ? <Icon icon={LocateFixed} color={color} /> : <Icon icon={MapPin} />}
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{proximity?.sentence ?? areaName}</Text>
+          <Text variant="caption">{proximity ? `${areaName} · ${radius}` : radius}</Text>
+        </View>
+      </View>
+      <AreaMap area={area} color={color} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, LargeHeader, PressableScale, Text } from '../../components/ui';
+import { colors, sizes, spacing } from '../../design-system';
+import { formatRadius } from '../../lib/geo/formatGeography';
+import type { AppState } from '../../store/appStore';
+import { useAppStore } from '../../store/hooks';
+
+function describeWatchedArea({ settings, liveLocation }: AppState): string {
+  const areaName = settings.homeLabel ?? (liveLocation && 'Around you');
+  return areaName === null ? 'All areas' : `${areaName} · ${formatRadius(settings.radiusKm)}`;
+}
+
+interface AlertsHeaderProps {
+  isRefreshing: boolean;
+  onRefresh(): void;
+}
+
+export function AlertsHeader({ isRefreshing, onRefresh }: AlertsHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const watchedArea = useAppStore(describeWatchedArea);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <LargeHeader title="Alerts" />
+        <PressableScale
+          aria-label={`Change home area, ${watchedArea}`}
+          onPress={() => navigation.navigate('HomeArea')}
+          style={styles.area}
+        >
+          <Icon icon={MapPin} size="xs" />
+          <Text variant="control" weight="regular" color={colors.textSecondary}>
+            {watchedArea}
+          </Text>
+        </PressableScale>
+      </View>
+      <IconButton
+        icon={RotateCw}
+        label="Check for new alerts"
+        color={colors.textSecondary}
+        disabled={isRefreshing}
+        onPress={onRefresh}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  titles: { flex: 1, alignItems: 'flex-start' },
+  // The touch target extends upward over the title.
+  area: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xl,
+    paddingTop: spacing.xl - spacing.xxs,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+});

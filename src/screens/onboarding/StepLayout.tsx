@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FadeInView, RingsArt, Screen, Text } from '../../components/ui';
+import { colors, radii, spacing } from '../../design-system';
+
+const ART_HEIGHT_RATIO = 0.26;
+
+export interface StepProps {
+  progress: { stepNumber: number; stepCount: number };
+  onContinue(): void;
+}
+
+interface StepLayoutProps {
+  progress: StepProps['progress'];
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout({ progress, footer, children }: StepLayoutProps): ReactElement {
+  const { stepNumber, stepCount } = progress;
+  const progressBar = (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Step ${stepNumber} of ${stepCount}`}
+      style={styles.progressBar}
+    >
+      {Array.from({ length: stepCount }, (_, index) => (
+        <View key={index} style={[styles.segment, index < stepNumber && styles.reachedSegment]} />
+      ))}
+    </View>
+  );
+  return (
+    <Screen header={progressBar} footer={<View style={styles.footer}>{footer}</View>}>
+      <FadeInView style={styles.content}>{children}</FadeInView>
+    </Screen>
+  );
+}
+
+interface StepExplanationProps {
+  icon: LucideIcon;
+  color: string;
+  title: string;
+  message: string;
+}
+
+export function StepExplanation({ icon, color, title, message }: StepExplanationProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.explanation}>
+      <RingsArt icon={icon} color={color} size={(height * ART_HEIGHT_RATIO) / Math.max(1, fontScale)} />
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text variant="reading" color={colors.textSecondary} align="center">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressBar: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  segment: { flex: 1, height: spacing.xs, backgroundColor: colors.controlBorder, borderRadius: radii.full },
+  reachedSegment: { backgroundColor: colors.accent },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  texts: { alignSelf: 'stretch', gap: spacing.md },
+});
