@@ -67,8 +67,10 @@ export class FakeMeshTransport extends BaseMeshTransport implements MeshTranspor
     if (peerId !== undefined) this.medium.dropPeer(peerId);
   }
 
-  /** Every peer in range is linked, so there is no advertisement to carry the digest. */
+  // Every peer in range is linked, so there is nothing to advertise or to scan for.
   setInventoryDigest(): void {}
+
+  requestScan(): void {}
 
   setBluetoothState(bluetoothState: BleState): void {
     this.bluetoothState = bluetoothState;

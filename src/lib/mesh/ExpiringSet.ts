@@ -22,8 +22,7 @@ export class ExpiringSet {
 
   has(key: string): boolean {
     const addedAtMs = this.addedAtMsByKey.get(key);
-    // The absolute value lets a key expire after the user has set the clock back.
-    return addedAtMs !== undefined && Math.abs(this.clock.getTimeMs() - addedAtMs) < this.lifetimeMs;
+    return addedAtMs !== undefined && this.clock.getTimeMs() - addedAtMs < this.lifetimeMs;
   }
 
   delete(key: string): void {

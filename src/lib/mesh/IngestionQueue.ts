@@ -1,7 +1,8 @@
-import type { CancelTimeout, Clock } from '../system/Clock';
-import { SECOND_MS } from '../system/durations';
+import type { Clock } from '../system/Clock';
 import { MAX_QUEUED_ITEMS_PER_LINK, MAX_VERIFICATIONS_PER_SECOND } from './constants';
 import type { LinkId } from './MeshTransport';
+import { RateLimiter } from './RateLimiter';
+import { Timer } from './Timer';
 
 type IngestionTask = () => Promise<void>;
 
@@ -14,11 +15,13 @@ const CLOSED_LINKS = 'closedLinks';
 export class IngestionQueue {
   private readonly queues = new Map<LinkId | typeof CLOSED_LINKS, IngestionTask[]>();
   private isRunning = false;
-  private windowStartMs = 0;
-  private windowTaskCount = 0;
-  private cancelResume: CancelTimeout | null = null;
+  private readonly rateLimiter: RateLimiter;
+  private readonly resumeTimer: Timer;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(clock: Clock) {
+    this.rateLimiter = new RateLimiter(clock, MAX_VERIFICATIONS_PER_SECOND);
+    this.resumeTimer = new Timer(clock, () => this.runNextTask());
+  }
 
   /** Returns false if the link's queue is full. A peer that sends only requested items never fills it. */
   enqueue(linkId: LinkId, task: IngestionTask): boolean {
@@ -43,17 +46,15 @@ export class IngestionQueue {
 
   clear(): void {
     this.queues.clear();
-    this.cancelResume?.();
+    this.resumeTimer.cancel();
   }
 
   private runNextTask(): void {
     const [nextEntry] = this.queues;
     if (this.isRunning || !nextEntry) return;
 
-    this.cancelResume?.();
-    if (!this.consumeRateLimit()) {
-      const delayMs = this.windowStartMs + SECOND_MS - this.clock.getTimeMs();
-      this.cancelResume = this.clock.scheduleTimeout(() => this.runNextTask(), delayMs);
+    if (!this.rateLimiter.tryAcquire()) {
+      this.resumeTimer.fireBy(this.rateLimiter.getWindowEndMs());
       return;
     }
 
@@ -66,15 +67,5 @@ export class IngestionQueue {
       this.isRunning = false;
       this.runNextTask();
     });
-  }
-
-  private consumeRateLimit(): boolean {
-    const nowMs = this.clock.getTimeMs();
-    if (nowMs < this.windowStartMs || nowMs >= this.windowStartMs + SECOND_MS) {
-      this.windowStartMs = nowMs;
-      this.windowTaskCount = 0;
-    }
-    this.windowTaskCount += 1;
-    return this.windowTaskCount <= MAX_VERIFICATIONS_PER_SECOND;
   }
 }

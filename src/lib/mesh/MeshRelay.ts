@@ -16,6 +16,7 @@ import { InventoryIndex } from './InventoryIndex';
 import { LinkOutbox } from './LinkOutbox';
 import type { MeshInventory, MeshItem } from './MeshInventory';
 import type { LinkId, MeshTransport, PeerEvent } from './MeshTransport';
+import { createMonotonicClock } from './monotonicClock';
 import { decodePacket, encodeAlertPacket, encodePacket } from './packetCodec';
 import type { ItemPacket, Packet } from './packetCodec';
 import { RequestScheduler } from './RequestScheduler';
@@ -57,7 +58,8 @@ export class MeshRelay {
   private readonly recentDeliveries: ExpiringSet;
   private subscriptions: Unsubscribe[] = [];
 
-  constructor({ transport, inventory, clock, random }: MeshRelayOptions) {
+  constructor({ transport, inventory, clock: wallClock, random }: MeshRelayOptions) {
+    const clock = createMonotonicClock(wallClock);
     this.transport = transport;
     this.inventory = inventory;
     this.ingestionQueue = new IngestionQueue(clock);
@@ -99,6 +101,7 @@ export class MeshRelay {
     }
     this.requests.removeHashes(addedItems.map((item) => item.hash));
     this.transport.setInventoryDigest(hexToBytes(this.index.getDigest()), snapshot.isRelayEnabled);
+    if (addedItems.length > 0) this.transport.requestScan();
   }
 
   private handlePeerEvent(event: PeerEvent): void {

@@ -17,6 +17,8 @@ export interface MeshTransport {
   start(): void;
   stop(): void;
   setScanMode(scanMode: ScanMode): void;
+  /** Opens one extra scan window, to find the peers that lack a new item. */
+  requestScan(): void;
   getStatus(): MeshStatus;
   /** This phone's current random id on the mesh, in hex. */
   getPeerId(): string;
@@ -28,7 +30,7 @@ export interface MeshTransport {
   broadcast(packet: Uint8Array): void;
   /** Resolves with whether the peer acknowledged the whole packet. */
   send(linkId: LinkId, packet: Uint8Array): Promise<boolean>;
-  /** Closes the link of a peer that broke the protocol, and refuses that peer for a while. */
+  /** Closes the link of a peer that broke the protocol. */
   dropLink(linkId: LinkId): void;
   setInventoryDigest(digest: Uint8Array, isRelayEnabled: boolean): void;
 }

@@ -1,4 +1,4 @@
-import type { CancelTimeout, Clock } from '../system/Clock';
+import type { Clock } from '../system/Clock';
 import type { RandomSource } from '../system/RandomSource';
 import { calculateBackoffMs } from './backoff';
 import {
@@ -11,6 +11,7 @@ import {
 } from './constants';
 import type { LinkId } from './MeshTransport';
 import type { OfferEntry } from './packetCodec';
+import { Timer } from './Timer';
 
 interface RequestSchedulerOptions {
   clock: Clock;
@@ -43,9 +44,11 @@ interface Request {
 export class RequestScheduler {
   private readonly sources = new Map<LinkId, Source>();
   private readonly requests = new Map<string, Request>();
-  private cancelTimeout: CancelTimeout | null = null;
+  private readonly dispatchTimer: Timer;
 
-  constructor(private readonly options: RequestSchedulerOptions) {}
+  constructor(private readonly options: RequestSchedulerOptions) {
+    this.dispatchTimer = new Timer(options.clock, () => this.dispatchRequests());
+  }
 
   /** Within a priority, an item that the peer has just gained (`isNew`) overtakes its backlog. */
   addOffers(linkId: LinkId, entries: OfferEntry[], isNew: boolean): void {
@@ -115,7 +118,7 @@ export class RequestScheduler {
   clear(): void {
     this.sources.clear();
     this.requests.clear();
-    this.cancelTimeout?.();
+    this.dispatchTimer.cancel();
   }
 
   private dispatchRequests(): void {
@@ -184,11 +187,6 @@ export class RequestScheduler {
         if (retryAtMs > nowMs) dueAtMs = Math.min(dueAtMs, retryAtMs);
       }
     }
-
-    this.cancelTimeout?.();
-    this.cancelTimeout =
-      dueAtMs === Infinity
-        ? null
-        : this.options.clock.scheduleTimeout(() => this.dispatchRequests(), dueAtMs - nowMs);
+    this.dispatchTimer.fireAt(dueAtMs);
   }
 }

@@ -1,0 +1,217 @@
+import type { Clock } from '../../system/Clock';
+import type { ReportError } from '../../system/events';
+import type { RandomSource } from '../../system/RandomSource';
+import type { LinkId, PeerEvent } from '../MeshTransport';
+import { Timer } from '../Timer';
+import { getPeerKey } from './advertisementCodec';
+import { Advertiser } from './Advertiser';
+import type { BleAdvertisement, BleCentral } from './BleCentral';
+import type { BlePeripheral } from './BlePeripheral';
+import { CentralRole } from './CentralRole';
+import { compareConnectPriority, getConnectTimeMs } from './connectPolicy';
+import { MAX_LINKS, NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
+import type { CloseReason, Link } from './Link';
+import { canHoldLink } from './linkPolicy';
+import { LinkTable } from './LinkTable';
+import type { LocalPeer } from './LocalPeer';
+import { PeerTable } from './PeerTable';
+import { PeripheralRole } from './PeripheralRole';
+import type { Scanner } from './Scanner';
+import type { Session } from './Session';
+
+interface LinkManagerOptions {
+  central: BleCentral;
+  peripheral: BlePeripheral;
+  clock: Clock;
+  random: RandomSource;
+  logError: ReportError;
+  localPeer: LocalPeer;
+  scanner: Scanner;
+  allocateLinkId(): LinkId;
+  onPeer(event: PeerEvent): void;
+  onPacket(packet: Uint8Array, linkId: LinkId): void;
+  onNearbyPeerCount(peerCount: number): void;
+}
+
+/** Turns sightings into links. One instance lives from Bluetooth becoming available until it no longer is. */
+export class LinkManager {
+  readonly links: LinkTable;
+  private readonly peers: PeerTable;
+  private readonly centralRole: CentralRole;
+  private readonly peripheralRole: PeripheralRole;
+  private readonly advertiser: Advertiser;
+  private readonly reconcileTimer: Timer;
+  private readonly rotationTimer: Timer;
+  private isReconcileQueued = false;
+  private isStopped = false;
+
+  constructor(private readonly options: LinkManagerOptions) {
+    const { central, peripheral, clock, random, logError, localPeer, allocateLinkId } = options;
+    const getIdentity = localPeer.getIdentity.bind(localPeer);
+
+    this.peers = new PeerTable(clock, random);
+    this.links = new LinkTable({
+      clock,
+      random,
+      getIdentity,
+      allocateLinkId,
+      listener: {
+        onPacket: (link, packet) => options.onPacket(packet, link.id),
+        onActivity: (link) => options.onPeer({ type: 'sighted', peerId: link.peerKey, rssi: null }),
+        onPeerIdChange: (link, previousPeerKey) => this.peers.replacePeerKey(previousPeerKey, link.peerKey),
+        onClose: (link, reason) => this.handleLinkClose(link, reason),
+      },
+    });
+    this.centralRole = new CentralRole({
+      central,
+      clock,
+      random,
+      getIdentity,
+      admitSession: (session, peer) => {
+        if (!peer.advertisement) peer.peerKey = getPeerKey(session.remoteIdentity.peerId);
+        peer.failureCount = 0;
+        return this.admitSession(session);
+      },
+      onAttemptFailure: (peer) => this.peers.recordFailure(peer.peerKey),
+      onConnectionEnd: () => this.queueReconcile(),
+    });
+    this.peripheralRole = new PeripheralRole({
+      peripheral,
+      clock,
+      getIdentity,
+      admitSession: (session) => this.admitSession(session),
+    });
+    this.advertiser = new Advertiser({
+      peripheral,
+      clock,
+      logError,
+      canAdvertiseData: !localPeer.isIos,
+      getAdvertisement: () => localPeer.getAdvertisement(canHoldLink(this.links.listLinks(), 'inbound')),
+    });
+    this.reconcileTimer = new Timer(clock, () => this.reconcile());
+    this.rotationTimer = new Timer(clock, () => this.rotatePeerId());
+    // A random phase keeps the time of a rotation from revealing when the app started.
+    this.rotationTimer.fireAfter(Math.ceil(random.generateFraction() * PEER_ID_LIFETIME_MS));
+    this.queueReconcile();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.reconcileTimer.cancel();
+    this.rotationTimer.cancel();
+    for (const link of this.links.listLinks()) link.close();
+    this.centralRole.stop();
+    this.peripheralRole.stop();
+    this.advertiser.stop();
+  }
+
+  handleAdvertisement(advertisement: BleAdvertisement): void {
+    const peer = this.peers.recordSighting(advertisement);
+    if (!peer) return;
+    this.options.onPeer({ type: 'sighted', peerId: peer.peerKey, rssi: advertisement.rssi });
+    this.queueReconcile();
+  }
+
+  handleDigestChange(): void {
+    this.peers.resetAllBackoffs();
+    this.queueReconcile();
+  }
+
+  private admitSession(session: Session): Link | null {
+    const link = this.links.openLink(session);
+    const { peerId } = session.remoteIdentity;
+    this.options.onPeer({ type: 'sighted', peerId: getPeerKey(peerId), rssi: null });
+    if (link) this.options.onPeer({ type: 'linked', peerId, linkId: link.id });
+    else this.peers.recordExchange(getPeerKey(peerId));
+    this.queueReconcile();
+    return link;
+  }
+
+  private handleLinkClose(link: Link, reason: CloseReason): void {
+    const { scanner, onPeer } = this.options;
+    if (reason === 'closed') this.peers.recordExchange(link.peerKey);
+    else this.peers.recordFailure(link.peerKey);
+    onPeer({ type: 'unlinked', peerId: link.peerId, linkId: link.id });
+    // A scan that never restarts reports no device twice, and so would offer no replacement.
+    if (!scanner.isScheduled()) scanner.openWindow();
+    this.queueReconcile();
+  }
+
+  private rotatePeerId(): void {
+    const { localPeer } = this.options;
+    localPeer.rotatePeerId();
+    for (const link of this.links.listLinks()) link.announcePeerId(localPeer.peerId);
+    this.rotationTimer.fireAfter(PEER_ID_LIFETIME_MS);
+    this.queueReconcile();
+  }
+
+  /** A microtask keeps `reconcile` from re-entering, and unlike a timer it runs before iOS suspends the app. */
+  private queueReconcile(): void {
+    if (this.isReconcileQueued) return;
+    this.isReconcileQueued = true;
+    void Promise.resolve().then(() => {
+      this.isReconcileQueued = false;
+      if (!this.isStopped) this.reconcile();
+    });
+  }
+
+  /** Brings links, advertisement and nearby count up to date. Each step returns when it is next due. */
+  private reconcile(): void {
+    const nextDueAtMs = Math.min(
+      this.links.evictSurplusLinks(),
+      this.dialBestPeer(),
+      this.countNearbyPeers(),
+    );
+    this.advertiser.refresh();
+    if (!this.isStopped) this.reconcileTimer.fireBy(nextDueAtMs);
+  }
+
+  private dialBestPeer(): number {
+    const links = this.links.listLinks();
+    if (this.centralRole.isAttempting() || links.length >= MAX_LINKS) return Infinity;
+
+    const { clock, localPeer } = this.options;
+    const context = {
+      nowMs: clock.getTimeMs(),
+      digestPrefix: localPeer.digestPrefix,
+      digestChangedAtMs: localPeer.digestChangedAtMs,
+      linkCount: links.length,
+      canHoldOutboundLink: canHoldLink(links, 'outbound'),
+      canDelay: !localPeer.isIos,
+    };
+    const candidates = this.peers
+      .listPeers()
+      .filter((peer) => getConnectTimeMs(peer, context) < Infinity)
+      .filter((peer) => !links.some((link) => link.peerKey === peer.peerKey))
+      .filter((peer) => !this.centralRole.hasConnection(peer.deviceId));
+    const [bestPeer] = candidates
+      .filter((peer) => getConnectTimeMs(peer, context) <= context.nowMs)
+      .sort((first, second) => compareConnectPriority(first, second, context));
+    if (!bestPeer) return Math.min(...candidates.map((peer) => getConnectTimeMs(peer, context)));
+
+    this.centralRole.connect(bestPeer);
+    return Infinity;
+  }
+
+  private countNearbyPeers(): number {
+    const { clock, scanner, onNearbyPeerCount } = this.options;
+    const nowMs = clock.getTimeMs();
+    const links = this.links.listLinks();
+    let peerCount = links.length;
+    let nextExpiryAtMs = Infinity;
+
+    for (const peer of this.peers.listPeers()) {
+      const link = links.find(({ peerKey }) => peerKey === peer.peerKey);
+      const expiresAtMs = peer.seenAtMs + scanner.getPeriodMs() + NEARBY_GRACE_MS;
+      if (expiresAtMs > nowMs) {
+        nextExpiryAtMs = Math.min(nextExpiryAtMs, expiresAtMs);
+        if (!link) peerCount += 1;
+      } else if (link?.direction === 'inbound') {
+        // A central leaves without an event, and a missing advertisement is the first sign of it.
+        link.pingIfSilentSince(expiresAtMs);
+      }
+    }
+    onNearbyPeerCount(peerCount);
+    return nextExpiryAtMs;
+  }
+}
