@@ -1,0 +1,49 @@
+import { formatCount } from '../../components/formatCount';
+import { formatDuration, formatTimestamp } from '../../components/time/formatTime';
+import type { IssuedAlert } from '../../lib/issuer/issuedAlert';
+import { MINUTE_MS, SECOND_MS } from '../../lib/system/durations';
+
+function describeNextAttempt({ receivedAlert, upload }: IssuedAlert, nowMs: number): string {
+  if (upload.nextAttemptAtMs === null && !receivedAlert.isOwn) {
+    return 'uploads when online';
+  }
+  const delayMs = (upload.nextAttemptAtMs ?? nowMs) - nowMs;
+  if (delayMs <= 0) {
+    return 'trying now';
+  }
+  return `next try in ${delayMs < MINUTE_MS ? `${Math.ceil(delayMs / SECOND_MS)} s` : formatDuration(delayMs)}`;
+}
+
+function describeRelays({ receivedAlert: { isOwn, relayCount } }: IssuedAlert): string {
+  if (relayCount > 0) {
+    return `Passed to ${formatCount(relayCount, 'phone')} nearby`;
+  }
+  return isOwn ? 'No phone has it yet' : 'Received over the mesh';
+}
+
+/** How far the alert has travelled and what happens to it next, in one line. */
+export function describeDelivery(issuedAlert: IssuedAlert, nowMs: number): string {
+  const { receivedAlert, status, upload } = issuedAlert;
+  const { cancelledAtMs, expiresAtMs, relayCount } = receivedAlert;
+  const expiry = `expires in ${formatDuration(expiresAtMs - nowMs)}`;
+  switch (status) {
+    case 'active':
+      return `${relayCount > 0 ? 'Sent online and mesh' : 'Sent online'} · ${expiry}`;
+    case 'waiting':
+      return `${describeRelays(issuedAlert)} · ${describeNextAttempt(issuedAlert, nowMs)}`;
+    case 'failed':
+      return `${describeRelays(issuedAlert)} · ${expiry}`;
+    case 'expired': {
+      const expiredAt = `Expired ${formatTimestamp(expiresAtMs, nowMs)}`;
+      return upload.state === 'uploaded' ? expiredAt : `${expiredAt} · not uploaded`;
+    }
+    case 'cancelled': {
+      const cancelledAt = `Cancelled ${formatTimestamp(cancelledAtMs ?? nowMs, nowMs)}`;
+      return upload.state === 'queued'
+        ? `${cancelledAt} · ${describeNextAttempt(issuedAlert, nowMs)}`
+        : cancelledAt;
+    }
+    case 'revoked':
+      return 'Phones no longer trust this alert';
+  }
+}
