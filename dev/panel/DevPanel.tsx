@@ -28,30 +28,37 @@ export function DevPanel({ phone }: { phone: PreviewPhone }): ReactElement {
           ))}
         </nav>
       </header>
-      <PhoneControls store={phone.store} />
-      <AlertControls phone={phone} />
-      <PanelSection title="Issuer login">
-        <p>
-          <code>{DEV_LOGIN.email}</code> · <code>{DEV_LOGIN.password}</code>
-        </p>
-      </PanelSection>
-      <PanelSection title="Notifications">
-        {notifications.length === 0 && <p>None shown.</p>}
-        {notifications.map((notification) => (
-          <button
-            key={notification.id}
-            className="notification"
-            onClick={() => phone.notifier.tapNotification(notification)}
-          >
-            <strong>{notification.title}</strong>
-            <small>
-              {[notification.subtitle, notification.sound ? 'with sound' : 'silent']
-                .filter(Boolean)
-                .join(' · ')}
-            </small>
-          </button>
-        ))}
-      </PanelSection>
+      <div className="column">
+        <PhoneControls store={phone.store} />
+      </div>
+      <div className="column">
+        <AlertControls phone={phone} />
+        <PanelSection title="Issuer login">
+          <p>
+            Email <code>{DEV_LOGIN.email}</code>
+          </p>
+          <p>
+            Password <code>{DEV_LOGIN.password}</code>
+          </p>
+        </PanelSection>
+        <PanelSection title="Notifications">
+          {notifications.length === 0 && <p>None shown.</p>}
+          {notifications.map((notification) => (
+            <button
+              key={notification.id}
+              className="notification"
+              onClick={() => phone.notifier.tapNotification(notification)}
+            >
+              <strong>{notification.title}</strong>
+              <small>
+                {[notification.subtitle, notification.sound ? 'with sound' : 'silent']
+                  .filter(Boolean)
+                  .join(' · ')}
+              </small>
+            </button>
+          ))}
+        </PanelSection>
+      </div>
     </>
   );
 }

@@ -3,7 +3,7 @@ body.workbench {
   display: flex;
   justify-content: center;
   align-items: safe center;
-  gap: 48px;
+  gap: 32px;
   box-sizing: border-box;
   padding: 16px;
   background: #161a24;
@@ -30,13 +30,22 @@ body.workbench {
 
 .workbench > aside {
   display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
+  align-content: start;
   gap: 12px;
-  width: 360px;
-  max-height: 100%;
+  flex: 0 1 700px;
+  height: min(864px, 100%);
   overflow-y: auto;
   scrollbar-width: thin;
 
+  & .column {
+    display: grid;
+    align-content: start;
+    gap: 12px;
+  }
+
   & header {
+    grid-column: 1 / -1;
     display: flex;
     align-items: center;
     justify-content: space-between;
@@ -71,7 +80,7 @@ body.workbench {
     display: flex;
     align-items: center;
     justify-content: space-between;
-    min-height: 28px;
+    min-height: 32px;
   }
 
   & input {
@@ -93,7 +102,7 @@ body.workbench {
   }
 
   & select {
-    width: 160px;
+    width: 140px;
     padding: 2px 6px;
   }
 

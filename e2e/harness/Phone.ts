@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { test } from '@playwright/test';
-import type { Locator, Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import type { Locator, Page, WebSocket } from '@playwright/test';
 import type { PreviewPhone } from '../../dev/preview/createPreviewPhone';
 import type { PhoneState } from '../../dev/preview/PhoneState';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
@@ -10,7 +10,25 @@ import { captureSettledScreenshot } from './captureSettledScreenshot';
 
 /** One tab of the browser preview. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  private subscribedSocket: WebSocket | null = null;
+
+  constructor(readonly page: Page) {
+    page.on('websocket', (socket) =>
+      socket.on('framereceived', ({ payload }) => {
+        if (payload.includes('"subscribed"')) {
+          this.subscribedSocket = socket;
+        }
+      }),
+    );
+  }
+
+  hasPushSubscription(): boolean {
+    return this.subscribedSocket !== null && !this.subscribedSocket.isClosed();
+  }
+
+  async waitForPushSubscription(): Promise<void> {
+    await expect.poll(() => this.hasPushSubscription(), 'push subscription').toBe(true);
+  }
 
   /** Screens below the top of the stack stay in the DOM, so this matches visible text only. */
   getText(text: string | RegExp): Locator {
