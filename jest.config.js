@@ -50,7 +50,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,test,dev,bench,plugins,scripts}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/', '<rootDir>/test/boot/'],
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     },
     createNativeProject('ios'),
     createNativeProject('android'),

@@ -1,3 +1,4 @@
+import type { Alert, IssuerKey } from '../../src/lib/alerts/alert';
 import { FakeMesh } from '../FakeMesh';
 import type { FakeMeshTransport } from '../mesh/FakeMeshTransport';
 import { SeededRandom } from '../SeededRandom';
@@ -47,6 +48,13 @@ export class TestWorld {
     return device;
   }
 
+  /** Caches the server's keys, then loses the network. */
+  async launchOfflineDevice(options: TestDeviceOptions = {}): Promise<WorldDevice> {
+    const device = await this.launchDevice({ ...options, isOnline: true });
+    device.networkMonitor.setValue(false);
+    return device;
+  }
+
   async restartDevice(device: WorldDevice): Promise<void> {
     device.kill();
     await device.launch();
@@ -55,6 +63,23 @@ export class TestWorld {
 
   setInRange(first: WorldDevice, second: WorldDevice, isInRange = true): void {
     this.mesh.setInRange(this.deviceNames.get(first) ?? '', this.deviceNames.get(second) ?? '', isInRange);
+  }
+
+  /** Delivers an alert as a packet from a phone nearby. */
+  async receiveFromMesh(device: WorldDevice, alert: Alert, hops = 1): Promise<void> {
+    device.transport.injectAlert(alert, hops);
+    await this.waitUntilSettled();
+  }
+
+  /** Stores an alert on the server and pushes it. */
+  async publishAlert(alert: Alert): Promise<void> {
+    this.server.publishAlert(alert);
+    await this.waitUntilSettled();
+  }
+
+  async publishIssuerKey(issuerKey: IssuerKey): Promise<void> {
+    this.server.publishIssuerKey(issuerKey);
+    await this.waitUntilSettled();
   }
 
   /** Lets pushes, notifications and mesh transfers finish. Takes one second of virtual time. */
