@@ -1,5 +1,5 @@
 import { expect, SAMPLE_ALERTS, test } from '../harness';
-import type { AlertSeed, Phone } from '../harness';
+import type { AlertSeed } from '../harness';
 
 const HOUR_MS = 3_600_000;
 const LONGEST_TITLE = 'Evacuation order: leave the Sunset, Richmond and Parkside districts before 6 PM.';
@@ -26,27 +26,23 @@ const STATES: Record<string, AlertSeed> = {
   },
 };
 
-async function openAlert(phone: Phone, alertId: string): Promise<void> {
-  await expect(phone.getButton('Check for new alerts')).toBeVisible();
-  await phone.page.evaluate((id) => window.previewPhone.notifier.tapAlert(id), alertId);
-  await expect(phone.getButton('Back').first()).toBeVisible();
-}
-
-function createAlertId(index: number): string {
-  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
-}
-
-test('each state of a received alert', async ({ openPhone }) => {
-  const alerts = Object.values(STATES).map((seed, index) => ({ ...seed, id: createAlertId(index) }));
-  const phone = await openPhone({ alerts, settings: { useLiveLocation: false } });
-
-  for (const [index, stateName] of Object.keys(STATES).entries()) {
-    await openAlert(phone, createAlertId(index));
+for (const [stateName, seed] of Object.entries(STATES)) {
+  test(stateName, async ({ openPhone }) => {
+    const phone = await openPhone({ alerts: [seed], settings: { useLiveLocation: false } });
+    await phone.openTab('History');
+    await phone.getButton(seed.title).first().click();
+    await expect(phone.getButton('Read aloud')).toBeVisible();
     await phone.captureScreenshot(`alert-detail-${stateName}`, { isFullHeight: stateName === 'longest' });
-    await phone.getButton('Back').click();
-  }
+  });
+}
 
-  await openAlert(phone, createAlertId(alerts.length));
+test('no longer stored', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await expect(phone.getText('Online')).toBeVisible();
+  await phone.page.evaluate(() => {
+    const notification = { id: 'deleted', title: '', subtitle: null, body: '', sound: null };
+    window.previewPhone.notifier.tapNotification({ ...notification, alertId: crypto.randomUUID() });
+  });
   await expect(phone.getText('This alert is no longer stored.')).toBeVisible();
   await phone.captureScreenshot('alert-detail-not-stored');
 });

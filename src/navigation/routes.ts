@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ValidDraft } from '../lib/issuer/draftValidation';
 
 export type TabParamList = {
   Alerts: undefined;
@@ -20,7 +21,7 @@ export type RootStackParamList = {
   About: undefined;
   IssuerSignIn: undefined;
   AlertArea: undefined;
-  Preview: undefined;
+  Preview: { draft: ValidDraft };
   IssuedAlerts: undefined;
 };
 

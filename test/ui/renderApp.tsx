@@ -5,6 +5,7 @@ import type { AppDependencies, DateTimePickerProps } from '../../src/bootstrap/A
 import { createServices } from '../../src/bootstrap/createServices';
 import type { Services } from '../../src/bootstrap/createServices';
 import type { Alert } from '../../src/lib/alerts/alert';
+import { SECOND_MS } from '../../src/lib/system/durations';
 import type { TabParamList } from '../../src/navigation/routes';
 import { TEST_ACCOUNT } from '../engine/FakeServer';
 import type { TestDeviceOptions } from '../engine/TestDevice';
@@ -75,10 +76,18 @@ export async function renderApp({
   await world.clock.advanceBy(0);
   await beforeRender?.({ world, device, services });
 
-  const advanceTime = (durationMs: number) => act(() => world.clock.advanceBy(durationMs));
+  // The engine runs on the virtual clock. Toasts, lists and navigation use the global timers.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    now: world.clock.getTimeMs(),
+  });
+  async function advanceTime(durationMs: number) {
+    await act(() => world.clock.advanceBy(durationMs));
+    await act(async () => jest.advanceTimersByTime(durationMs));
+  }
   async function runAndSettle(action?: () => unknown) {
     await act(async () => void action?.());
-    await act(() => world.waitUntilSettled());
+    await advanceTime(SECOND_MS);
   }
 
   render(<App pendingServices={Promise.resolve(services)} onRestart={dependencies.restartApp} />);

@@ -24,6 +24,8 @@ interface AlertCardProps {
   timeLabel: string;
   isVerified?: boolean;
   isUnread?: boolean;
+  /** Shows the whole body at any severity. */
+  isExpanded?: boolean;
 }
 
 /** A verified Critical alert also shows its instructions, so the reader need not open it. */
@@ -35,6 +37,7 @@ export function AlertCard({
   timeLabel,
   isVerified = true,
   isUnread = false,
+  isExpanded = false,
 }: AlertCardProps): ReactElement {
   const isCritical = isVerified && alert.severity === 'critical';
   const color = isVerified ? severityColors[alert.severity] : colors.textSecondary;
@@ -54,7 +57,9 @@ export function AlertCard({
         </View>
         {isUnread && <View style={styles.unreadDot} />}
       </View>
-      {isCritical && <Text numberOfLines={CRITICAL_BODY_LINE_COUNT}>{alert.body}</Text>}
+      {(isCritical || isExpanded) && (
+        <Text numberOfLines={isExpanded ? undefined : CRITICAL_BODY_LINE_COUNT}>{alert.body}</Text>
+      )}
       <PillRow>
         {isVerified ? <SeverityPill severity={alert.severity} /> : <StatePill state="unverified" />}
         <SourceBadge via={via} hops={hops} />

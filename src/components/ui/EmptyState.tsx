@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../design-system';
 import { RingsArt } from './RingsArt';
 import { Text } from './Text';
 
-const ART_HEIGHT_RATIO = 0.21;
+const MAX_ART_SIZE = 184;
+const MAX_TEXT_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,10 +24,9 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <RingsArt icon={icon} color={color} size={height * ART_HEIGHT_RATIO} />
+      <RingsArt icon={icon} color={color} maxSize={MAX_ART_SIZE} />
       <View style={styles.texts}>
         <Text variant="headline" role="heading" align="center">
           {title}
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.lg,
+    padding: spacing.sm,
   },
-  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  texts: { maxWidth: MAX_TEXT_WIDTH, gap: spacing.sm },
 });

@@ -4,43 +4,54 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, radii } from '../../design-system';
 
 const RINGS = [
-  { diameterRatio: 1, fillOpacity: 0.03, borderOpacity: 0.12 },
-  { diameterRatio: 0.74, fillOpacity: 0.04, borderOpacity: 0.26 },
-  { diameterRatio: 0.48, fillOpacity: 0.1, borderOpacity: 0.6 },
-];
-const ICON_SIZE_RATIO = 0.22;
+  { diameter: '100%', fillOpacity: 0.03, borderOpacity: 0.12 },
+  { diameter: '74%', fillOpacity: 0.04, borderOpacity: 0.26 },
+  { diameter: '48%', fillOpacity: 0.1, borderOpacity: 0.6 },
+] as const;
+const MIN_SIZE = 72;
 
 interface RingsArtProps {
   icon: LucideIcon;
   color: string;
-  size: number;
+  maxSize: number;
 }
 
-export function RingsArt({ icon: Glyph, color, size }: RingsArtProps): ReactElement {
+/** Takes the free height of its column, up to `maxSize`, so that the text below it stays on screen. */
+export function RingsArt({ icon: Glyph, color, maxSize }: RingsArtProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.art, { width: size, height: size }]}>
-      {RINGS.map(({ diameterRatio, fillOpacity, borderOpacity }) => (
-        <View
-          key={diameterRatio}
-          style={[
-            styles.ring,
-            {
-              width: size * diameterRatio,
-              height: size * diameterRatio,
-              backgroundColor: applyOpacity(color, fillOpacity),
-              borderColor: applyOpacity(color, borderOpacity),
-            },
-          ]}
-        />
-      ))}
-      <View>
-        <Glyph color={color} size={size * ICON_SIZE_RATIO} />
+    <View aria-hidden style={[styles.frame, { maxHeight: maxSize }]}>
+      <View style={styles.square}>
+        {RINGS.map(({ diameter, fillOpacity, borderOpacity }) => (
+          <View
+            key={diameter}
+            style={[
+              styles.ring,
+              {
+                width: diameter,
+                height: diameter,
+                backgroundColor: applyOpacity(color, fillOpacity),
+                borderColor: applyOpacity(color, borderOpacity),
+              },
+            ]}
+          />
+        ))}
+        <View style={styles.icon}>
+          <Glyph color={color} size="100%" />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  art: { alignItems: 'center', justifyContent: 'center' },
+  frame: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', minHeight: MIN_SIZE },
+  square: {
+    position: 'absolute',
+    height: '100%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: { position: 'absolute', borderWidth: 1, borderRadius: radii.full },
+  icon: { position: 'absolute', width: '24%', height: '24%' },
 });

@@ -4,13 +4,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useServices } from '../../bootstrap/ServicesProvider';
+import { describeIssuerFailure } from '../../components/alert/describeIssuerFailure';
 import { showSendResultToast } from '../../components/alert/showSendResultToast';
 import { Button, ButtonRow, ConfirmationDialog, showErrorToast } from '../../components/ui';
 import { colors } from '../../design-system';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 import { isCancellableBy, isIssuedBy } from '../../lib/issuer/AlertSender';
 import { createDraftFromAlert } from '../../lib/issuer/draft';
-import { IssuerError } from '../../lib/issuer/IssuerError';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 
@@ -32,12 +32,7 @@ export function IssuerActions({ receivedAlert }: { receivedAlert: ReceivedAlert 
     try {
       showSendResultToast(await alertSender.cancelAlert(alert.id));
     } catch (error) {
-      if (error instanceof IssuerError) {
-        showErrorToast(error.message);
-      } else {
-        errors.logError(`cancel alert ${alert.id}`, error);
-        showErrorToast("Couldn't cancel the alert. Try again.");
-      }
+      showErrorToast(describeIssuerFailure(`cancel alert ${alert.id}`, error, errors));
     }
   }
 

@@ -26,6 +26,7 @@ describe('rows', () => {
 
   it('shows the route and hop count of a mesh alert', async () => {
     const app = await renderApp();
+    await app.runAndSettle(() => app.device.networkMonitor.setValue(false));
 
     await app.runAndSettle(() => app.device.transport.injectAlert(createSignedAlert(), 2));
 

@@ -18,7 +18,7 @@ const PERMISSION_BANNERS = {
   bluetooth: {
     icon: BluetoothOff,
     title: 'Bluetooth is not allowed',
-    message: "Alerts can't reach you without internet.",
+    message: 'Alerts need internet to reach you.',
   },
   location: {
     icon: MapPinOff,

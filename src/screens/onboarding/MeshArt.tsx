@@ -1,9 +1,12 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, Line, RadialGradient, Stop } from 'react-native-svg';
-import { colors } from '../../design-system';
+import type { LayoutChangeEvent } from 'react-native';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { applyOpacity, colors, radii } from '../../design-system';
 
 const ISSUER = { x: 62, y: 188 };
 const PHONES = {
@@ -27,60 +30,91 @@ const LINKS = [
   { from: PHONES.south, to: PHONES.southeast, isUsed: false },
   { from: PHONES.center, to: PHONES.southeast, isUsed: false },
 ];
-const MIN_HEIGHT = 120;
+const CANVAS = { width: 358, height: 300 };
+const MIN_HEIGHT = 112;
+const MAX_SCALE = 1.1;
 
-/** An alert that spreads from its issuer through phones. Fills the height that the text leaves free. */
+/** An alert that spreads from its issuer through phones. Scales to the height that the text leaves free. */
 export function MeshArt(): ReactElement {
+  const [scale, setScale] = useState(0);
+
+  function fitCanvas({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setScale(Math.min(layout.width / CANVAS.width, layout.height / CANVAS.height, MAX_SCALE));
+  }
+
   return (
-    <View aria-hidden style={styles.art}>
-      <Svg viewBox="0 0 358 300" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <RadialGradient id="meshGlow">
-            <Stop offset={0} stopColor={colors.accent} stopOpacity={0.18} />
-            <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={190} cy={150} r={150} fill="url(#meshGlow)" />
-        {LINKS.map(({ from, to, isUsed }, index) => (
-          <Line
-            key={index}
-            x1={from.x}
-            y1={from.y}
-            x2={to.x}
-            y2={to.y}
-            stroke={colors.accent}
-            strokeWidth={1.5}
-            strokeOpacity={isUsed ? 0.85 : 0.25}
-            strokeDasharray={isUsed ? undefined : '3 6'}
+    <View aria-hidden onLayout={fitCanvas} style={styles.frame}>
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>
+        <Svg {...CANVAS}>
+          <Defs>
+            <RadialGradient id="meshGlow">
+              <Stop offset={0} stopColor={colors.accent} stopOpacity={0.18} />
+              <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Circle cx={190} cy={150} r={150} fill="url(#meshGlow)" />
+          {LINKS.map(({ from, to, isUsed }, index) => (
+            <Path
+              key={index}
+              d={`M${from.x} ${from.y}L${to.x} ${to.y}`}
+              stroke={colors.accent}
+              strokeWidth={1.5}
+              strokeOpacity={isUsed ? 0.85 : 0.25}
+              strokeDasharray={isUsed ? undefined : '3 6'}
+            />
+          ))}
+          <Circle
+            cx={ISSUER.x}
+            cy={ISSUER.y}
+            r={54}
+            fill="none"
+            stroke={colors.danger}
+            strokeOpacity={0.18}
+          />
+          <Circle cx={ISSUER.x} cy={ISSUER.y} r={40} fill="none" stroke={colors.danger} strokeOpacity={0.4} />
+        </Svg>
+        <MeshNode {...ISSUER} radius={27} icon={Megaphone} color={colors.danger} />
+        {Object.entries(PHONES).map(([name, { x, y, isReached }]) => (
+          <MeshNode
+            key={name}
+            x={x}
+            y={y}
+            radius={20}
+            icon={Smartphone}
+            color={isReached ? colors.accent : colors.textSecondary}
           />
         ))}
-        {Object.entries(PHONES).map(([name, { x, y, isReached }]) => {
-          const color = isReached ? colors.accent : colors.textSecondary;
-          return (
-            <G key={name} transform={`translate(${x - 10} ${y - 10})`}>
-              <Circle
-                cx={10}
-                cy={10}
-                r={20}
-                fill={colors.raised}
-                stroke={color}
-                strokeOpacity={isReached ? 0.8 : 0.35}
-              />
-              <Smartphone color={color} size={20} />
-            </G>
-          );
-        })}
-        <G transform={`translate(${ISSUER.x - 13} ${ISSUER.y - 13})`} fill="none" stroke={colors.danger}>
-          <Circle cx={13} cy={13} r={54} strokeOpacity={0.18} />
-          <Circle cx={13} cy={13} r={40} strokeOpacity={0.4} />
-          <Circle cx={13} cy={13} r={27} fill={colors.raised} />
-          <Megaphone color={colors.danger} size={26} />
-        </G>
-      </Svg>
+      </View>
+    </View>
+  );
+}
+
+interface MeshNodeProps {
+  x: number;
+  y: number;
+  radius: number;
+  icon: LucideIcon;
+  color: string;
+}
+
+function MeshNode({ x, y, radius, icon: Glyph, color }: MeshNodeProps): ReactElement {
+  const bounds = { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
+  return (
+    <View style={[styles.node, bounds, { borderColor: applyOpacity(color, 0.7) }]}>
+      <Glyph color={color} size={radius} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  art: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: MIN_HEIGHT },
+  canvas: { position: 'absolute', ...CANVAS },
+  node: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+    borderWidth: 1,
+    borderRadius: radii.full,
+  },
 });

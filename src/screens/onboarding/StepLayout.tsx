@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FadeInView, RingsArt, Screen, Text } from '../../components/ui';
 import { colors, radii, spacing } from '../../design-system';
 
-const ART_HEIGHT_RATIO = 0.26;
+const MAX_ART_SIZE = 224;
 
 export interface StepProps {
   progress: { stepNumber: number; stepCount: number };
@@ -46,10 +46,9 @@ interface StepExplanationProps {
 }
 
 export function StepExplanation({ icon, color, title, message }: StepExplanationProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.explanation}>
-      <RingsArt icon={icon} color={color} size={(height * ART_HEIGHT_RATIO) / Math.max(1, fontScale)} />
+      <RingsArt icon={icon} color={color} maxSize={MAX_ART_SIZE} />
       <View style={styles.texts}>
         <Text variant="title" role="heading" align="center">
           {title}
@@ -74,6 +73,6 @@ const styles = StyleSheet.create({
   reachedSegment: { backgroundColor: colors.accent },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.md },
 });
