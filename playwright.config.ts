@@ -25,7 +25,6 @@ const screenshotProjects = [
 }));
 
 export default defineConfig<HarnessOptions>({
-  tsconfig: 'e2e/tsconfig.json',
   globalSetup: './e2e/harness/startMetro.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -43,6 +43,11 @@ body {
   outline: none;
 }
 
+/* A phone's multiline field starts at one line and follows its content. */
+#root textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

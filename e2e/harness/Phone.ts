@@ -5,6 +5,8 @@ import type { PreviewPhone } from '../../dev/preview/createPreviewPhone';
 import type { PhoneState } from '../../dev/preview/PhoneState';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import type { Alert } from '../../src/lib/alerts/alert';
+import { encodePacket } from '../../src/lib/mesh/packetCodec';
+import type { Packet } from '../../src/lib/mesh/packetCodec';
 import type { TabParamList } from '../../src/navigation/routes';
 import { captureSettledScreenshot } from './captureSettledScreenshot';
 
@@ -51,6 +53,14 @@ export class Phone {
   /** Every notification since launch, oldest first, so a repeated one appears twice. */
   listNotifications(): Promise<PreviewPhone['notifier']['history']> {
     return this.page.evaluate(() => window.previewPhone.notifier.history);
+  }
+
+  async receiveMeshPacket(packet: Packet): Promise<void> {
+    const bytes = [...encodePacket(packet)];
+    await this.page.evaluate(
+      (values) => window.previewPhone.radio.injectPacket(Uint8Array.from(values)),
+      bytes,
+    );
   }
 
   async receiveMeshAlert(alert: Alert, hops: number): Promise<void> {

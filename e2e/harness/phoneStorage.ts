@@ -36,6 +36,14 @@ function createSession({ issuerKey, privateKey, token }: SignedInIssuer): Issuer
   return { issuerId, displayName, email: DEV_LOGIN.email, keyId, privateKey, token };
 }
 
+/** The entry that `PersistedValue` would write. */
+function serializeValue(
+  { key, version }: { key: string; version: number },
+  value: unknown,
+): Record<string, string> {
+  return { [key]: JSON.stringify({ version, value }) };
+}
+
 /** The localStorage entries, without the phone's key prefix, from which the preview launches in that state. */
 export async function createPhoneStorage(
   setup: PhoneSetup,
@@ -63,14 +71,8 @@ export async function createPhoneStorage(
   return {
     phone: JSON.stringify(phoneState),
     database: Buffer.from(await seedDatabase(alerts, issuer)).toString('base64'),
-    settings: JSON.stringify({ version: 1, value: { ...ONBOARDED_SETTINGS, ...settings } }),
-    [DRAFT_FORMAT.key]: JSON.stringify({
-      version: DRAFT_FORMAT.version,
-      value: { ...EMPTY_DRAFT, ...draft },
-    }),
-    [ISSUER_SESSION_FORMAT.key]: JSON.stringify({
-      version: ISSUER_SESSION_FORMAT.version,
-      value: issuer && createSession(issuer),
-    }),
+    ...serializeValue({ key: 'settings', version: 1 }, { ...ONBOARDED_SETTINGS, ...settings }),
+    ...serializeValue(DRAFT_FORMAT, { ...EMPTY_DRAFT, ...draft }),
+    ...(issuer && serializeValue(ISSUER_SESSION_FORMAT, createSession(issuer))),
   };
 }
