@@ -5,26 +5,27 @@ import { useServices } from '../../bootstrap/ServicesProvider';
 import { formatCount } from '../../components/formatCount';
 import { Button, ConfirmationDialog } from '../../components/ui';
 import { colors } from '../../design-system';
-import { useAlertLists } from '../../store/hooks';
+import { useAlertLists, useAppStore } from '../../store/hooks';
 
 interface ClearHistoryButtonProps {
   totalCount: number;
   isFiltered: boolean;
 }
 
-function describeClearing(totalCount: number, isFiltered: boolean, activeCount: number): string {
-  const scope = isFiltered ? ', whatever your search and filters show' : '';
-  const effect =
-    activeCount > 0
-      ? `That includes ${formatCount(activeCount, 'alert')} still active in your area, which will leave your Alerts list and no longer be passed on to phones nearby.`
-      : 'No alert is active in your area.';
-  return `This deletes ${formatCount(totalCount, 'alert')} from this phone for good${scope}. ${effect}`;
-}
-
 export function ClearHistoryButton({ totalCount, isFiltered }: ClearHistoryButtonProps): ReactElement {
   const { history } = useServices();
   const { visibleAlerts, filteredAlerts } = useAlertLists();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isIssuer = useAppStore((state) => state.issuerProfile !== null);
+  const activeCount = visibleAlerts.length + filteredAlerts.length;
+  const sentences = [
+    `This deletes ${formatCount(totalCount, 'alert')} from this phone for good.`,
+    isFiltered && 'Your search and filters make no difference.',
+    activeCount > 0 &&
+      `${formatCount(activeCount, 'alert')} still active in your area will leave your Alerts list too.`,
+    'Deleted alerts are no longer passed on to phones nearby.',
+    isIssuer && 'Active alerts that you issued stay in My issued alerts.',
+  ];
   return (
     <>
       <Button
@@ -38,7 +39,7 @@ export function ClearHistoryButton({ totalCount, isFiltered }: ClearHistoryButto
         isVisible={isConfirming}
         icon={Trash2}
         title="Clear history?"
-        message={describeClearing(totalCount, isFiltered, visibleAlerts.length + filteredAlerts.length)}
+        message={sentences.filter(Boolean).join(' ')}
         confirmLabel="Delete all"
         dismissLabel="Keep history"
         onConfirm={() => {

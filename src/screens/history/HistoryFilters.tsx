@@ -1,7 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
-import { ChipRow, Select, TextField } from '../../components/ui';
+import { Select, TextField } from '../../components/ui';
+import { spacing } from '../../design-system';
 import { CATEGORIES, SEVERITIES } from '../../lib/alerts/alert';
 import type { Category, Severity } from '../../lib/alerts/alert';
 import { MAX_TITLE_LENGTH } from '../../lib/issuer/draftValidation';
@@ -41,7 +43,7 @@ interface HistoryFiltersProps {
 
 export function HistoryFilters({ values, onChange }: HistoryFiltersProps): ReactElement {
   return (
-    <>
+    <View style={styles.filters}>
       <TextField
         label="Search titles"
         isLabelHidden
@@ -56,7 +58,7 @@ export function HistoryFilters({ values, onChange }: HistoryFiltersProps): React
         autoCorrect={false}
         enterKeyHint="search"
       />
-      <ChipRow>
+      <View style={styles.chips}>
         <Select
           variant="chip"
           label="Category"
@@ -76,7 +78,13 @@ export function HistoryFilters({ values, onChange }: HistoryFiltersProps): React
           onChange={(severity) => onChange({ severity })}
         />
         <DateRangeFilter range={values.dateRange} onChange={(dateRange) => onChange({ dateRange })} />
-      </ChipRow>
-    </>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm },
+  // The chips wrap, because one that had scrolled out of view would hide an active filter.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm - spacing.xxs },
+});

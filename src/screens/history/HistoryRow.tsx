@@ -4,7 +4,8 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
-import { IconButton, showErrorToast, showToast } from '../../components/ui';
+import { isAlertInForce } from '../../components/alert/alertAppearance';
+import { IconButton, showToast } from '../../components/ui';
 import { colors, radii, spacing } from '../../design-system';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 import { HistoryRowContent } from './HistoryRowContent';
@@ -43,10 +44,15 @@ export const HistoryRow = memo(function HistoryRow({
 
   function deleteAlert(): void {
     history.deleteAlert(alertId);
-    if (alertStore.getAlert(alertId)?.isHidden === false) {
-      showErrorToast("Couldn't delete that alert. Try again.");
-    } else {
-      showToast({ message: 'Deleted from this phone', icon: Trash2, color: colors.textSecondary });
+    // A failed write leaves the alert stored, and the app reports it as a storage failure.
+    const isDeleted = alertStore.getAlert(alertId)?.isHidden ?? true;
+    if (isDeleted) {
+      const reminder = isAlertInForce(received) ? ' The alert itself is still active.' : '';
+      showToast({
+        message: `Deleted from this phone.${reminder}`,
+        icon: Trash2,
+        color: colors.textSecondary,
+      });
     }
   }
 

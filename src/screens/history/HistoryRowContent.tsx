@@ -15,13 +15,15 @@ import { useAreaName } from '../../components/map/useAreaName';
 import { useUserLocations } from '../../components/map/useUserLocations';
 import { formatClockTime, formatDay } from '../../components/time/formatTime';
 import { IconTile, PillRow, Text } from '../../components/ui';
-import { colors, maxFontScales, spacing } from '../../design-system';
+import { colors, spacing } from '../../design-system';
 import { getAlertArea } from '../../lib/alerts/alert';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 import { describeProximity } from '../../lib/geo/proximity';
 import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { useStartOfToday } from './useStartOfToday';
 
+/** In a narrower window the title takes the whole line, and the time joins the subtitle. */
+const MIN_WIDTH_FOR_TIME_COLUMN = 360;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 type PillState = keyof typeof STATE_PILLS;
@@ -44,7 +46,8 @@ interface HistoryRowContentProps {
 /** A screen reader reads the row as one sentence. */
 export function HistoryRowContent({ received, onPress, onDelete }: HistoryRowContentProps): ReactElement {
   const { alert, hops, receivedAtMs, verification, via } = received;
-  const isLargeText = useWindowDimensions().fontScale > maxFontScales.heading;
+  const { fontScale, width } = useWindowDimensions();
+  const hasTimeColumn = width >= MIN_WIDTH_FOR_TIME_COLUMN * fontScale;
   const todayMs = useStartOfToday();
   const area = getAlertArea(alert);
   const areaName = useAreaName(area);
@@ -76,19 +79,21 @@ export function HistoryRowContent({ received, onPress, onDelete }: HistoryRowCon
     >
       <IconTile icon={CATEGORY_ICONS[alert.category]} color={getAlertColor(alert.severity, received)} />
       <View style={styles.texts}>
-        <View style={!isLargeText && styles.titleLine}>
+        <View style={styles.titleLine}>
           <Text
             variant="rowTitle"
             color={isAlertInForce(received) ? colors.textPrimary : colors.textSecondary}
           >
             {alert.title}
           </Text>
-          <Text variant="caption" style={styles.time}>
-            {clockTime}
-          </Text>
+          {hasTimeColumn && (
+            <Text variant="caption" style={styles.time}>
+              {clockTime}
+            </Text>
+          )}
         </View>
         <Text variant="caption" style={styles.subtitle}>
-          {subtitleParts.join(' · ')}
+          {(hasTimeColumn ? subtitleParts : [clockTime, ...subtitleParts]).join(' · ')}
         </Text>
         <PillRow>
           {isVerified && <SeverityPill severity={alert.severity} />}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/formatCount';
 import { Button, EmptyState, LargeHeader, Screen } from '../../components/ui';
 import { colors, spacing } from '../../design-system';
-import type { HistoryFilter } from '../../lib/alerts/AlertRepository';
+import type { HistoryFilter } from '../../lib/alerts/historyFilter';
 import { useHistory } from '../../store/hooks';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { getDateBounds } from './dateRange';
@@ -113,6 +113,6 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
+  header: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { addDays, isSameDay, startOfDay, subDays } from 'date-fns';
 import { formatDate } from '../../components/time/formatTime';
-import type { HistoryFilter } from '../../lib/alerts/AlertRepository';
+import type { HistoryFilter } from '../../lib/alerts/historyFilter';
 
 /** `dayCount` includes the current day. */
 export const DATE_PRESETS = [
