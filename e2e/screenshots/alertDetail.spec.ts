@@ -15,8 +15,15 @@ const STATES: Record<string, AlertSeed> = {
   outside: { ...SAMPLE_ALERTS.wildfire, inArea: false },
   expired: { ...SAMPLE_ALERTS.fog, ageMs: 7 * HOUR_MS, lifetimeMs: 6 * HOUR_MS },
   cancelled: { ...SAMPLE_ALERTS.policeActivity, isCancelled: true, ageMs: HOUR_MS },
-  unverified: { ...SAMPLE_ALERTS.gasFire, verification: 'unknownKey', via: 'mesh', hops: 1 },
-  revoked: { ...SAMPLE_ALERTS.gasFire, verification: 'revokedKey' },
+  unverified: {
+    ...SAMPLE_ALERTS.gasFire,
+    title: 'Free fuel at the depot',
+    body: 'Bring your own containers before noon.',
+    verification: 'unknownKey',
+    via: 'mesh',
+    hops: 1,
+  },
+  revoked: { ...SAMPLE_ALERTS.gasFire, title: 'Warehouse fire on Folsom Street', verification: 'revokedKey' },
   read: { ...SAMPLE_ALERTS.boilWater, read: true },
   longest: { ...SAMPLE_ALERTS.tsunami, category: 'fire', title: LONGEST_TITLE, body: LONGEST_BODY },
   'right-to-left': {
@@ -26,15 +33,19 @@ const STATES: Record<string, AlertSeed> = {
   },
 };
 
-for (const [stateName, seed] of Object.entries(STATES)) {
-  test(stateName, async ({ openPhone }) => {
-    const phone = await openPhone({ alerts: [seed], settings: { useLiveLocation: false } });
-    await phone.openTab('History');
-    await phone.getButton(seed.title).first().click();
-    await expect(phone.getButton('Read aloud')).toBeVisible();
+test('each state of a received alert', async ({ openPhone }) => {
+  test.slow();
+  const phone = await openPhone({ alerts: Object.values(STATES), settings: { useLiveLocation: false } });
+  await phone.openTab('History');
+
+  for (const [stateName, { title }] of Object.entries(STATES)) {
+    await phone.page.getByRole('textbox', { name: 'Search titles' }).fill(title);
+    await phone.getButton(title).click();
+    await expect(phone.getText('Offline map')).toBeVisible();
     await phone.captureScreenshot(`alert-detail-${stateName}`, { isFullHeight: stateName === 'longest' });
-  });
-}
+    await phone.getButton('Back').click();
+  }
+});
 
 test('no longer stored', async ({ openPhone }) => {
   const phone = await openPhone();

@@ -47,7 +47,11 @@ export function Banner({
           )}
         </View>
         {action && (
-          <Text variant="control" weight="semibold" color={color}>
+          <Text
+            variant="control"
+            weight="semibold"
+            color={color === colors.textSecondary ? colors.accent : color}
+          >
             {action.label}
           </Text>
         )}

@@ -26,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <RingsArt icon={icon} color={color} maxSize={MAX_ART_SIZE} />
+      <RingsArt icon={icon} color={color} size={MAX_ART_SIZE} canShrink />
       <View style={styles.texts}>
         <Text variant="headline" role="heading" align="center">
           {title}

@@ -13,13 +13,14 @@ const MIN_SIZE = 72;
 interface RingsArtProps {
   icon: LucideIcon;
   color: string;
-  maxSize: number;
+  size: number;
+  /** Takes only the free height of its column, up to `size`, so that the text below stays on screen. */
+  canShrink?: boolean;
 }
 
-/** Takes the free height of its column, up to `maxSize`, so that the text below it stays on screen. */
-export function RingsArt({ icon: Glyph, color, maxSize }: RingsArtProps): ReactElement {
+export function RingsArt({ icon: Glyph, color, size, canShrink = false }: RingsArtProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.frame, { maxHeight: maxSize }]}>
+    <View aria-hidden style={[styles.frame, { minHeight: canShrink ? MIN_SIZE : size, maxHeight: size }]}>
       <View style={styles.square}>
         {RINGS.map(({ diameter, fillOpacity, borderOpacity }) => (
           <View
@@ -44,7 +45,7 @@ export function RingsArt({ icon: Glyph, color, maxSize }: RingsArtProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', minHeight: MIN_SIZE },
+  frame: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center' },
   square: {
     position: 'absolute',
     height: '100%',

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, SCREEN_MARGIN, spacing } from '../../design-system';
 
 const GLOW_HEIGHT = 320;
+const FOOTER_FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -66,6 +67,7 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
           <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
+            <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -86,6 +88,14 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: GLOW_HEIGHT },
   body: { flex: 1 },
   content: { ...screenPadding, flexGrow: 1, gap: spacing.md },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.sm,
+    left: 0,
+    right: 0,
+    height: spacing.sm,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,

@@ -48,12 +48,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   const isClearable = onClear !== undefined && Boolean(inputProps.value);
-  const minHeight = Math.max(
-    contentHeight,
-    minLineCount * typography.rowTitle.lineHeight + 2 * INPUT_PADDING,
-  );
+  const minHeight = minLineCount * typography.rowTitle.lineHeight + 2 * INPUT_PADDING;
 
   return (
     <Section
@@ -80,7 +76,6 @@ export function TextField({
           cursorColor={colors.accent}
           selectionColor={colors.mesh}
           secureTextEntry={secureTextEntry && !isRevealed}
-          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

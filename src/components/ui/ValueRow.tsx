@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../design-system';
+import { colors, spacing } from '../../design-system';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -43,9 +43,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
     rowGap: spacing.xxs,
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.md - spacing.xxs,
   },
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - spacing.xxs, maxWidth: '100%' },
 });

@@ -75,7 +75,7 @@ export function AlertDetail({ receivedAlert }: { receivedAlert: ReceivedAlert })
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   readAloudButton: { paddingHorizontal: spacing.md },
   message: { gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

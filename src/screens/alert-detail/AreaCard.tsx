@@ -6,10 +6,12 @@ import { AreaMap } from '../../components/map/AreaMap';
 import { useAreaName } from '../../components/map/useAreaName';
 import { useUserLocations } from '../../components/map/useUserLocations';
 import { Card, Icon, Text } from '../../components/ui';
-import { spacing } from '../../design-system';
+import { colors, spacing } from '../../design-system';
 import type { CircularArea } from '../../lib/geo/coordinates';
 import { formatRadius } from '../../lib/geo/formatGeography';
 import { describeProximity } from '../../lib/geo/proximity';
+
+const MAP_HEIGHT = 184;
 
 /** Whether the area concerns the reader comes before the map, so that a small screen shows it first. */
 export function AreaCard({ area, color }: { area: CircularArea; color: string }): ReactElement {
@@ -21,11 +23,13 @@ export function AreaCard({ area, color }: { area: CircularArea; color: string })
       <View accessible style={styles.summary}>
         {proximity?.isInside ? <Icon icon={LocateFixed} color={color} /> : <Icon icon={MapPin} />}
         <View style={styles.texts}>
-          <Text variant="rowTitle">{proximity?.sentence ?? areaName}</Text>
+          <Text weight="semibold" color={colors.textPrimary}>
+            {proximity?.sentence ?? areaName}
+          </Text>
           <Text variant="caption">{proximity ? `${areaName} · ${radius}` : radius}</Text>
         </View>
       </View>
-      <AreaMap area={area} color={color} />
+      <AreaMap area={area} color={color} height={MAP_HEIGHT} />
     </Card>
   );
 }

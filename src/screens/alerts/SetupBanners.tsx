@@ -23,7 +23,7 @@ const PERMISSION_BANNERS = {
   location: {
     icon: MapPinOff,
     title: 'Location is not allowed',
-    message: "Alerts won't follow you away from home.",
+    message: "Alerts can't follow where you go.",
   },
 };
 
@@ -82,7 +82,7 @@ export function SetupBanners(): ReactElement {
           icon={House}
           color={colors.textSecondary}
           title="No home area"
-          message="You get every alert, however far away."
+          message="You get alerts for every area."
           action={{ label: 'Set area', onPress: () => navigation.navigate('HomeArea') }}
         />
       )}

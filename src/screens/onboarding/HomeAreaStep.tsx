@@ -21,7 +21,7 @@ export function HomeAreaStep({ progress, onContinue }: StepProps): ReactElement 
           icon={House}
           color={colors.accent}
           title="Your home area is set"
-          message="You will get its alerts even while you are away."
+          message="You will get alerts for your home, even while you are somewhere else."
         />
         <RowGroup>
           <NavigationRow
@@ -48,7 +48,7 @@ export function HomeAreaStep({ progress, onContinue }: StepProps): ReactElement 
         icon={House}
         color={colors.accent}
         title="Where is home?"
-        message="Use a postal code or your current location. You will get alerts for home even while you are away."
+        message="Set it by postal code or current location to get its alerts wherever you are."
       />
     </StepLayout>
   );

@@ -79,14 +79,16 @@ it('states the background limit on an iPhone only', async () => {
   expect(screen.queryAllByText(/only when iOS wakes the app/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
 
-it('returns to the previous step on the hardware back button', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  const app = await startOnboarding('Get started', 'Allow notifications');
+if (Platform.OS === 'android') {
+  it('returns to the previous step on the hardware back button', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const app = await startOnboarding('Get started', 'Allow notifications');
 
-  await app.runAndSettle(addEventListener.mock.lastCall?.[1]);
+    await app.runAndSettle(addEventListener.mock.lastCall?.[1]);
 
-  expect(screen.getByText('Notifications are allowed.')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Notifications are allowed.')).toBeOnTheScreen();
+  });
+}
 
 it('leads to Alerts with a banner for each skipped permission', async () => {
   const app = await startOnboarding('Get started', 'Not now', 'Not now', 'Not now', 'Skip');

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { HomeAreaStep } from './HomeAreaStep';
 import { PermissionStep } from './PermissionStep';
@@ -16,7 +16,7 @@ export function OnboardingScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      if (stepIndex === 0) {
+      if (Platform.OS !== 'android' || stepIndex === 0) {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -38,7 +38,7 @@ const PERMISSION_TEXTS = {
   location: {
     icon: Navigation,
     color: colors.accent,
-    title: 'Get alerts for where you are',
+    title: 'Get the alerts for the place you are in',
     message: 'Your location picks out the alerts that concern you. It stays on this phone.',
     requestLabel: 'Allow location',
     grantedText: 'Location is allowed.',
@@ -47,7 +47,7 @@ const PERMISSION_TEXTS = {
   backgroundLocation: {
     icon: Route,
     color: colors.accent,
-    title: 'Stay covered when you travel',
+    title: 'Stay covered while you are on the move',
     message: 'Allow location all the time, so that alerts follow you while Beaconline is closed.',
     requestLabel: 'Allow all the time',
     grantedText: 'Location is allowed all the time.',

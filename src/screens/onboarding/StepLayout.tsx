@@ -48,7 +48,7 @@ interface StepExplanationProps {
 export function StepExplanation({ icon, color, title, message }: StepExplanationProps): ReactElement {
   return (
     <View style={styles.explanation}>
-      <RingsArt icon={icon} color={color} maxSize={MAX_ART_SIZE} />
+      <RingsArt icon={icon} color={color} size={MAX_ART_SIZE} canShrink />
       <View style={styles.texts}>
         <Text variant="title" role="heading" align="center">
           {title}
