@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../../src/lib/system/durations';
+import { createDraft } from '../acceptance/actions';
 import { expect, SAMPLE_ALERTS, test } from '../harness';
-import { createSampleDraft } from './sampleDraft';
 
-const draft = createSampleDraft(SAMPLE_ALERTS.tsunami);
+const draft = createDraft(SAMPLE_ALERTS.tsunami);
 
 test('empty, missing fields and a template', async ({ openPhone }) => {
   const phone = await openPhone({ isSignedIn: true });
@@ -14,7 +14,11 @@ test('empty, missing fields and a template', async ({ openPhone }) => {
   await expect(phone.getText('Enter a title.')).toBeInViewport();
   await phone.captureScreenshot('compose-errors-missing', { isFullHeight: true });
 
-  await phone.getButton('Evacuate template').click();
+  await phone.getButton('Templates').click();
+  await expect(phone.getText('Start from a template')).toBeVisible();
+  await phone.captureScreenshot('compose-template-picker');
+
+  await phone.getButton('Evacuate').click();
   await phone.captureScreenshot('compose-template', { isFullHeight: true });
 
   await phone.getButton('Preview').click();
@@ -28,7 +32,8 @@ test('a complete draft, its expiry picker and its confirmations', async ({ openP
   await expect(phone.getText('San Francisco · 9 km radius')).toBeVisible();
   await phone.captureScreenshot('compose-filled');
 
-  await phone.getButton('Lockdown template').click();
+  await phone.getButton('Templates').click();
+  await phone.getButton('Lockdown').click();
   await expect(phone.getText('Replace your text?')).toBeVisible();
   await phone.captureScreenshot('compose-replace-confirmation');
   await phone.getButton('Keep my text').click();

@@ -1,8 +1,8 @@
+import { createDraft } from '../acceptance/actions';
 import { expect, SAMPLE_ALERTS, test } from '../harness';
 import type { Phone } from '../harness';
-import { createSampleDraft } from './sampleDraft';
 
-const draft = createSampleDraft(SAMPLE_ALERTS.tsunami);
+const draft = createDraft(SAMPLE_ALERTS.tsunami);
 
 async function openPreview(phone: Phone): Promise<void> {
   await phone.openTab('Compose');
@@ -35,7 +35,7 @@ for (const { name, setup, toast } of RESULTS) {
 
 test('refused by the server', async ({ openPhone, stubApi }) => {
   await stubApi('POST /alerts', { status: 422, json: { message: "This phone's clock is wrong." } });
-  const phone = await openPhone({ isSignedIn: true, draft: createSampleDraft(SAMPLE_ALERTS.gasFire) });
+  const phone = await openPhone({ isSignedIn: true, draft: createDraft(SAMPLE_ALERTS.gasFire) });
   await openPreview(phone);
   await phone.captureScreenshot('preview-high', { isFullHeight: true });
 
@@ -46,7 +46,7 @@ test('refused by the server', async ({ openPhone, stubApi }) => {
 
 test('sending', async ({ openPhone, stubApi }) => {
   await stubApi('POST /alerts', 'pending');
-  const phone = await openPhone({ isSignedIn: true, draft: createSampleDraft(SAMPLE_ALERTS.boilWater) });
+  const phone = await openPhone({ isSignedIn: true, draft: createDraft(SAMPLE_ALERTS.boilWater) });
   await openPreview(phone);
 
   await phone.getButton('Send Medium alert').click();

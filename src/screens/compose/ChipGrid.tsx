@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import { Chip } from '../../components/ui';
 import { spacing } from '../../design-system';
 
@@ -8,15 +9,23 @@ interface ChipGridProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  /** The minimum width of each column. Chips wrap earlier when their labels need more. */
+  columnWidths: readonly DimensionValue[];
   value: Value | null;
   onChange(value: Value): void;
 }
 
-/** A radio group with three chips in a row, or fewer when their labels need more width. */
-export function ChipGrid<Value>({ label, options, value, onChange }: ChipGridProps<Value>): ReactElement {
+/** A radio group of chips. */
+export function ChipGrid<Value>({
+  label,
+  options,
+  columnWidths,
+  value,
+  onChange,
+}: ChipGridProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
           key={option.label}
           role="radio"
@@ -24,7 +33,7 @@ export function ChipGrid<Value>({ label, options, value, onChange }: ChipGridPro
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.chip}
+          style={[styles.chip, { minWidth: columnWidths[index % columnWidths.length] }]}
         />
       ))}
     </View>
@@ -32,6 +41,6 @@ export function ChipGrid<Value>({ label, options, value, onChange }: ChipGridPro
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '30%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm - spacing.xxs },
+  chip: { flexGrow: 1 },
 });

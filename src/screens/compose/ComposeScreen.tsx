@@ -33,6 +33,11 @@ export function ComposeScreen(): ReactElement {
     services.draft.updateFields(fields);
   }
 
+  function applyTemplate(fields: Partial<Draft>): void {
+    updateDraft(fields);
+    scrollToField('title');
+  }
+
   function discardDraft(): void {
     setIsSubmitted(false);
     updateDraft(EMPTY_DRAFT);
@@ -55,7 +60,10 @@ export function ComposeScreen(): ReactElement {
     profile?.status === 'keyRevoked' ? (
       <Button label="Sign in again" icon={KeyRound} onPress={() => navigation.navigate('IssuerSignIn')} />
     ) : (
-      <Button label="Preview" icon={Eye} onPress={openPreview} />
+      <View style={styles.buttons}>
+        <TemplatePicker draft={draft} onSelect={applyTemplate} />
+        <Button label="Preview" icon={Eye} onPress={openPreview} style={styles.previewButton} />
+      </View>
     );
 
   return (
@@ -69,7 +77,6 @@ export function ComposeScreen(): ReactElement {
           }
         />
         {profile && <SessionBanner status={profile.status} />}
-        <TemplatePicker draft={draft} onSelect={updateDraft} />
         <DraftFields draft={draft} errors={errors} registerField={registerField} onChange={updateDraft} />
         {hasContent && <DiscardDraftButton onDiscard={discardDraft} />}
       </View>
@@ -79,4 +86,6 @@ export function ComposeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  previewButton: { flex: 1 },
 });

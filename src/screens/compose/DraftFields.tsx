@@ -34,6 +34,9 @@ const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   icon: CATEGORY_ICONS[value],
 }));
 
+// The third column holds “Public safety”.
+const CATEGORY_COLUMN_WIDTHS = ['29%', '29%', '37%'] as const;
+
 interface DraftFieldsProps {
   draft: Draft;
   errors: DraftErrors;
@@ -66,7 +69,7 @@ export function DraftFields({ draft, errors, registerField, onChange }: DraftFie
         <TextField
           ref={bodyInputRef}
           label="Message"
-          placeholder="What people must do, where and until when"
+          placeholder="What people must do"
           value={draft.body}
           error={errors.body}
           counter={{ count: countCodePoints(cleanBody(draft.body)), limit: MAX_BODY_LENGTH }}
@@ -90,6 +93,7 @@ export function DraftFields({ draft, errors, registerField, onChange }: DraftFie
           <ChipGrid
             label="Category"
             options={CATEGORY_OPTIONS}
+            columnWidths={CATEGORY_COLUMN_WIDTHS}
             value={draft.category}
             onChange={(category) => onChange({ category })}
           />

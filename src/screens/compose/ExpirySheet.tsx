@@ -49,6 +49,7 @@ export function ExpirySheet({ isVisible, expiry, error, onChange, onClose }: Exp
         <ChipGrid
           label="Time until expiry"
           options={PRESET_OPTIONS}
+          columnWidths={['31%']}
           value={expiry.kind === 'duration' ? expiry.durationMs : null}
           onChange={selectPreset}
         />

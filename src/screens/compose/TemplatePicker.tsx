@@ -1,11 +1,17 @@
-import Replace from 'lucide-react-native/icons/replace';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Chip, ChipRow, ConfirmationDialog, Section } from '../../components/ui';
-import { colors } from '../../design-system';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
+import { BottomSheet, Button, IconButton, NavigationRow, RowGroup, Text } from '../../components/ui';
+import { colors, severityColors, spacing } from '../../design-system';
 import type { Draft } from '../../lib/issuer/draft';
+import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { ALERT_TEMPLATES } from './alertTemplates';
 import type { AlertTemplate } from './alertTemplates';
+
+// Above this scale the label leaves no room for the main button beside it.
+const MAX_LABELLED_FONT_SCALE = 1.15;
 
 interface TemplatePickerProps {
   draft: Draft;
@@ -20,39 +26,73 @@ function hasTypedText(draft: Draft): boolean {
 }
 
 export function TemplatePicker({ draft, onSelect }: TemplatePickerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [isOpen, setIsOpen] = useState(false);
+  // The question appears inside the sheet, because iOS cannot present a modal while it dismisses another.
   const [pendingTemplate, setPendingTemplate] = useState<AlertTemplate | null>(null);
 
-  function applyTemplate(template: AlertTemplate): void {
+  function openSheet(): void {
+    Keyboard.dismiss();
     setPendingTemplate(null);
+    setIsOpen(true);
+  }
+
+  function closeSheet(): void {
+    setIsOpen(false);
+  }
+
+  function applyTemplate(template: AlertTemplate): void {
+    closeSheet();
     onSelect(template.fields);
   }
 
   return (
-    <Section label="Start from a template">
-      <ChipRow>
-        {ALERT_TEMPLATES.map((template) => (
-          <Chip
-            key={template.name}
-            label={template.name}
-            aria-label={`${template.name} template`}
-            icon={template.icon}
-            onPress={() => (hasTypedText(draft) ? setPendingTemplate(template) : applyTemplate(template))}
-          />
-        ))}
-      </ChipRow>
-      {pendingTemplate && (
-        <ConfirmationDialog
-          isVisible
-          icon={Replace}
-          color={colors.warning}
-          title="Replace your text?"
-          message={`The “${pendingTemplate.name}” template replaces your title, message, severity and category. The area and the expiry stay.`}
-          confirmLabel="Use template"
-          dismissLabel="Keep my text"
-          onConfirm={() => applyTemplate(pendingTemplate)}
-          onDismiss={() => setPendingTemplate(null)}
-        />
+    <>
+      {fontScale > MAX_LABELLED_FONT_SCALE ? (
+        <IconButton label="Templates" icon={FileText} size="lg" isFilled onPress={openSheet} />
+      ) : (
+        <Button label="Templates" icon={FileText} variant="secondary" onPress={openSheet} />
       )}
-    </Section>
+      <BottomSheet
+        title={pendingTemplate ? 'Replace your text?' : 'Start from a template'}
+        isVisible={isOpen}
+        onClose={closeSheet}
+      >
+        {pendingTemplate ? (
+          <>
+            <Text style={styles.question}>
+              {`The “${pendingTemplate.name}” template replaces your title, message, severity and category. The area and the expiry stay.`}
+            </Text>
+            <Button
+              label="Use template"
+              color={colors.warning}
+              onPress={() => applyTemplate(pendingTemplate)}
+            />
+            <Button label="Keep my text" variant="secondary" onPress={closeSheet} />
+          </>
+        ) : (
+          <RowGroup>
+            {ALERT_TEMPLATES.map((template) => (
+              <NavigationRow
+                key={template.name}
+                icon={template.icon}
+                iconColor={severityColors[template.fields.severity]}
+                title={template.name}
+                subtitle={describeClassification(template)}
+                onPress={() => (hasTypedText(draft) ? setPendingTemplate(template) : applyTemplate(template))}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </BottomSheet>
+    </>
   );
 }
+
+function describeClassification({ fields }: AlertTemplate): string {
+  return `${SEVERITY_LABELS[fields.severity]} · ${CATEGORY_LABELS[fields.category]}`;
+}
+
+const styles = StyleSheet.create({
+  question: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -18,7 +18,7 @@ export function IssuedAlertsScreen({ navigation }: RootScreenProps<'IssuedAlerts
         <EmptyState
           icon={Megaphone}
           title="No alerts issued yet"
-          message="Alerts from you and your colleagues appear here, with how far each one has got."
+          message="Alerts that you and your colleagues send appear here, each with its delivery status."
         >
           <Button
             label="Compose an alert"

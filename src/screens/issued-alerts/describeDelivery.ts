@@ -18,14 +18,14 @@ function describeRelays({ receivedAlert: { isOwn, relayCount } }: IssuedAlert): 
   if (relayCount > 0) {
     return `Passed to ${formatCount(relayCount, 'phone')} nearby`;
   }
-  return isOwn ? 'No phone has it yet' : 'Received over the mesh';
+  return isOwn ? 'Not passed on yet' : 'Received over the mesh';
 }
 
 /** How far the alert has travelled and what happens to it next, in one line. */
 export function describeDelivery(issuedAlert: IssuedAlert, nowMs: number): string {
   const { receivedAlert, status, upload } = issuedAlert;
   const { cancelledAtMs, expiresAtMs, relayCount } = receivedAlert;
-  const expiry = `expires in ${formatDuration(expiresAtMs - nowMs)}`;
+  const expiry = `${formatDuration(expiresAtMs - nowMs)} left`;
   switch (status) {
     case 'active':
       return `${relayCount > 0 ? 'Sent online and mesh' : 'Sent online'} · ${expiry}`;

@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
 import { AlertCard } from '../../components/alert/AlertCard';
 import { useAreaLabel } from '../../components/alert/useAreaLabel';
 import { AreaMap } from '../../components/map/AreaMap';
@@ -70,10 +69,9 @@ export function PreviewScreen({ navigation, route }: RootScreenProps<'Preview'>)
       <RowGroup>
         <AreaMap area={draft.area} color={severityColor} height={MAP_HEIGHT} />
         <ValueRow label="Area" value={areaLabel} />
-        <ValueRow label="Category" value={CATEGORY_LABELS[draft.category]} />
         <ValueRow label="Expires" value={expiryLabel} />
       </RowGroup>
-      <SoundBanner severity={draft.severity} />
+      <SoundBanner severity={draft.severity} category={draft.category} />
     </Screen>
   );
 }

@@ -1,24 +1,28 @@
 import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
+import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
 import { Banner } from '../../components/ui';
 import { colors } from '../../design-system';
-import type { Severity } from '../../lib/alerts/alert';
+import type { Alert } from '../../lib/alerts/alert';
+import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 
-const SOUND_DESCRIPTIONS: Record<Severity, string> = {
-  critical: 'A Critical alert sounds an alarm on every phone it reaches in this area.',
-  high: 'A High alert sounds on phones in this area, unless people have muted its severity or category.',
-  medium: 'A Medium alert sounds on phones in this area, unless people have muted its severity or category.',
-  low: 'A Low alert arrives silently, unless people have turned on sound for it.',
-};
-
-export function SoundBanner({ severity }: { severity: Severity }): ReactElement {
-  const isCritical = severity === 'critical';
+/** Tells the issuer how recipients' settings will treat the alert. */
+export function SoundBanner({ severity, category }: Pick<Alert, 'severity' | 'category'>): ReactElement {
+  if (severity === 'critical') {
+    return (
+      <Banner
+        icon={Volume2}
+        message="A Critical alert sounds an alarm on every phone it reaches in this area."
+      />
+    );
+  }
+  const defaultSound = severity === 'low' ? 'is silent' : 'sounds';
   return (
     <Banner
-      icon={isCritical ? Volume2 : Volume1}
-      color={isCritical ? colors.warning : colors.textSecondary}
-      message={SOUND_DESCRIPTIONS[severity]}
+      icon={Volume1}
+      color={colors.textSecondary}
+      message={`A ${SEVERITY_LABELS[severity]} alert ${defaultSound} by default. People who turned off “${CATEGORY_LABELS[category]}” are not notified.`}
     />
   );
 }
