@@ -1,19 +1,17 @@
-/** A binary heap whose top is the least value by `compare`. */
-export class MinHeap<Value> {
-  private readonly values: Value[] = [];
+/** A binary heap of numbers with the least on top. */
+export class MinHeap {
+  private readonly values: number[] = [];
 
-  constructor(private readonly compare: (first: Value, second: Value) => number) {}
-
-  peek(): Value | undefined {
+  peek(): number | undefined {
     return this.values[0];
   }
 
-  push(value: Value): void {
-    const { values, compare } = this;
+  push(value: number): void {
+    const { values } = this;
     let index = values.length;
     while (index > 0) {
       const parentIndex = (index - 1) >> 1;
-      if (compare(values[parentIndex]!, value) <= 0) break;
+      if (values[parentIndex]! <= value) break;
       values[index] = values[parentIndex]!;
       index = parentIndex;
     }
@@ -21,15 +19,14 @@ export class MinHeap<Value> {
   }
 
   pop(): void {
-    const { values, compare } = this;
+    const { values } = this;
     const lastValue = values.pop();
     if (lastValue === undefined || values.length === 0) return;
 
     let index = 0;
     for (let childIndex = 1; childIndex < values.length; childIndex = 2 * index + 1) {
-      const hasSibling = childIndex + 1 < values.length;
-      if (hasSibling && compare(values[childIndex + 1]!, values[childIndex]!) < 0) childIndex += 1;
-      if (compare(lastValue, values[childIndex]!) <= 0) break;
+      if (childIndex + 1 < values.length && values[childIndex + 1]! < values[childIndex]!) childIndex += 1;
+      if (lastValue <= values[childIndex]!) break;
       values[index] = values[childIndex]!;
       index = childIndex;
     }

@@ -4,9 +4,6 @@ import type { CancelTimeout, Clock } from '../src/lib/system/Clock';
 import { MinHeap } from './MinHeap';
 
 interface Timer {
-  dueAtMs: number;
-  /** Orders timers that are due at the same time. */
-  sequenceNumber: number;
   /** Null once the timer has run or been cancelled. */
   callback: (() => void) | null;
 }
@@ -20,16 +17,16 @@ function settlePromiseChains(): Promise<void> {
 
 /** A clock that moves only through `advanceBy`. */
 export class VirtualClock implements Clock {
-  private readonly timers = new MinHeap<Timer>(
-    (first, second) => first.dueAtMs - second.dueAtMs || first.sequenceNumber - second.sequenceNumber,
-  );
-  private nextSequenceNumber = 0;
+  /** Due times are offsets from `originMs`, since small integers make much faster keys. */
+  private readonly dueOffsets = new MinHeap();
+  private readonly timersByDueOffset = new Map<number, Timer[]>();
+  private offsetMs = 0;
   private pendingTimerCount = 0;
 
-  constructor(private timeMs = START_TIME_MS) {}
+  constructor(private readonly originMs = START_TIME_MS) {}
 
   getTimeMs(): number {
-    return this.timeMs;
+    return this.originMs + this.offsetMs;
   }
 
   getPendingTimerCount(): number {
@@ -37,9 +34,15 @@ export class VirtualClock implements Clock {
   }
 
   scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout {
-    const dueAtMs = this.timeMs + Math.max(0, delayMs);
-    const timer: Timer = { dueAtMs, sequenceNumber: this.nextSequenceNumber++, callback };
-    this.timers.push(timer);
+    const dueOffsetMs = this.offsetMs + Math.max(0, delayMs);
+    const timer: Timer = { callback };
+    const timers = this.timersByDueOffset.get(dueOffsetMs);
+    if (timers) {
+      timers.push(timer);
+    } else {
+      this.timersByDueOffset.set(dueOffsetMs, [timer]);
+      this.dueOffsets.push(dueOffsetMs);
+    }
     this.pendingTimerCount += 1;
     return () => this.releaseTimer(timer);
   }
@@ -50,20 +53,31 @@ export class VirtualClock implements Clock {
 
   /** Runs due timers in order and settles promise chains after each one. */
   async advanceBy(durationMs: number): Promise<void> {
-    const endMs = this.timeMs + durationMs;
+    const endOffsetMs = this.offsetMs + durationMs;
     await setImmediate();
-    for (let timer = this.timers.peek(); timer && timer.dueAtMs <= endMs; timer = this.timers.peek()) {
-      this.timers.pop();
+    for (let timer = this.takeDueTimer(endOffsetMs); timer; timer = this.takeDueTimer(endOffsetMs)) {
       const { callback } = timer;
       if (!callback) continue;
-
       this.releaseTimer(timer);
-      this.timeMs = timer.dueAtMs;
       callback();
       await settlePromiseChains();
     }
-    this.timeMs = endMs;
+    this.offsetMs = endOffsetMs;
     await setImmediate();
+  }
+
+  /** Also moves the time to that timer's. */
+  private takeDueTimer(endOffsetMs: number): Timer | undefined {
+    const dueOffsetMs = this.dueOffsets.peek();
+    if (dueOffsetMs === undefined || dueOffsetMs > endOffsetMs) return undefined;
+
+    const timers = this.timersByDueOffset.get(dueOffsetMs)!;
+    if (timers.length === 1) {
+      this.timersByDueOffset.delete(dueOffsetMs);
+      this.dueOffsets.pop();
+    }
+    this.offsetMs = dueOffsetMs;
+    return timers.shift();
   }
 
   private releaseTimer(timer: Timer): void {

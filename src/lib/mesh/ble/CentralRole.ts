@@ -1,66 +1,103 @@
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
+import { getPeerKey } from './advertisementCodec';
 import type { BleCentral } from './BleCentral';
-import type { Identity } from './frameCodec';
+import { compareConnectPriority, getConnectTimeMs } from './connectPolicy';
+import type { ConnectContext } from './connectPolicy';
+import { MAX_LINKS } from './constants';
+import { canHoldLink } from './linkPolicy';
+import type { LinkTable } from './LinkTable';
+import type { LocalPeer } from './LocalPeer';
 import { OutboundConnection } from './OutboundConnection';
-import type { KnownPeer } from './PeerTable';
-import type { Session, SessionListener } from './Session';
+import type { KnownPeer, PeerTable } from './PeerTable';
+import type { AdmitSession } from './Session';
 
 interface CentralRoleOptions {
   central: BleCentral;
   clock: Clock;
   random: RandomSource;
-  getIdentity(): Identity;
-  admitSession(session: Session, peer: KnownPeer): SessionListener | null;
-  onAttemptFailure(peer: KnownPeer): void;
+  localPeer: LocalPeer;
+  peers: PeerTable;
+  links: LinkTable;
+  admitSession: AdmitSession;
   /** A connection or an attempt has ended, so another may begin. */
   onConnectionEnd(): void;
 }
 
-/** Opens outbound sessions, one attempt at a time. */
+/** Opens outbound sessions to the peers that `connectPolicy` selects, one attempt at a time. */
 export class CentralRole {
+  /** A connection stays here until it has been released, which can be later than the close of its link. */
   private readonly connectionsByDeviceId = new Map<string, OutboundConnection>();
   private pendingConnection: OutboundConnection | null = null;
 
   constructor(private readonly options: CentralRoleOptions) {}
 
-  isAttempting(): boolean {
-    return this.pendingConnection !== null;
+  /** Whether there is a reason to connect to `peer`, now or after a delay. */
+  isCandidate(peer: KnownPeer, context = this.createContext()): boolean {
+    return (
+      getConnectTimeMs(peer, context) < Infinity &&
+      !this.options.links.findLink(peer.peerKey) &&
+      !this.connectionsByDeviceId.has(peer.deviceId)
+    );
   }
 
-  /** True until the connection has been released, which can be later than the close of its link. */
-  hasConnection(deviceId: string): boolean {
-    return this.connectionsByDeviceId.has(deviceId);
+  /** Starts an attempt if one is due. Returns when the next will be, or Infinity if that depends on an event. */
+  connectToBestPeer(): number {
+    const context = this.createContext();
+    if (this.pendingConnection || context.linkCount >= MAX_LINKS) return Infinity;
+
+    const candidates = this.options.peers.listPeers().filter((peer) => this.isCandidate(peer, context));
+    const [bestPeer] = candidates
+      .filter((peer) => getConnectTimeMs(peer, context) <= context.nowMs)
+      .sort((first, second) => compareConnectPriority(first, second, context));
+    if (!bestPeer) return Math.min(...candidates.map((peer) => getConnectTimeMs(peer, context)));
+
+    this.connect(bestPeer);
+    return Infinity;
   }
 
-  connect(peer: KnownPeer): void {
-    const { central, clock, random, getIdentity } = this.options;
+  stop(): void {
+    for (const connection of this.connectionsByDeviceId.values()) connection.disconnect();
+  }
+
+  private createContext(): ConnectContext {
+    const { clock, localPeer } = this.options;
+    const links = this.options.links.listLinks();
+    return {
+      nowMs: clock.getTimeMs(),
+      digestPrefix: localPeer.digestPrefix,
+      digestChangedAtMs: localPeer.digestChangedAtMs,
+      linkCount: links.length,
+      canHoldOutboundLink: canHoldLink(links, 'outbound'),
+      canDelay: !localPeer.isIos,
+    };
+  }
+
+  private connect(peer: KnownPeer): void {
+    const { central, clock, random, localPeer, peers, admitSession, onConnectionEnd } = this.options;
     const { deviceId } = peer;
     const connection: OutboundConnection = new OutboundConnection({
       deviceId,
       central,
       clock,
       random,
-      getIdentity,
+      localPeer,
       admitSession: (session) => {
         this.pendingConnection = null;
-        return this.options.admitSession(session, peer);
+        peers.recordHandshake(peer, getPeerKey(session.remoteIdentity.peerId));
+        return admitSession(session);
       },
       onEnd: () => {
         this.connectionsByDeviceId.delete(deviceId);
         if (this.pendingConnection === connection) {
           this.pendingConnection = null;
-          this.options.onAttemptFailure(peer);
+          peers.recordFailure(peer.peerKey);
         }
-        this.options.onConnectionEnd();
+        onConnectionEnd();
       },
     });
     this.pendingConnection = connection;
     this.connectionsByDeviceId.set(deviceId, connection);
     connection.connect();
-  }
-
-  stop(): void {
-    for (const connection of this.connectionsByDeviceId.values()) connection.disconnect();
   }
 }

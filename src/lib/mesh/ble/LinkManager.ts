@@ -8,8 +8,7 @@ import { Advertiser } from './Advertiser';
 import type { BleAdvertisement, BleCentral } from './BleCentral';
 import type { BlePeripheral } from './BlePeripheral';
 import { CentralRole } from './CentralRole';
-import { compareConnectPriority, getConnectTimeMs } from './connectPolicy';
-import { MAX_LINKS, NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
+import { NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
 import type { CloseReason, Link } from './Link';
 import { canHoldLink } from './linkPolicy';
 import { LinkTable } from './LinkTable';
@@ -17,7 +16,7 @@ import type { LocalPeer } from './LocalPeer';
 import { PeerTable } from './PeerTable';
 import { PeripheralRole } from './PeripheralRole';
 import type { Scanner } from './Scanner';
-import type { Session } from './Session';
+import type { AdmitSession, Session } from './Session';
 
 interface LinkManagerOptions {
   central: BleCentral;
@@ -47,13 +46,13 @@ export class LinkManager {
 
   constructor(private readonly options: LinkManagerOptions) {
     const { central, peripheral, clock, random, logError, localPeer, allocateLinkId } = options;
-    const getIdentity = localPeer.getIdentity.bind(localPeer);
+    const admitSession: AdmitSession = (session) => this.admitSession(session);
 
     this.peers = new PeerTable(clock, random);
     this.links = new LinkTable({
       clock,
       random,
-      getIdentity,
+      localPeer,
       allocateLinkId,
       listener: {
         onPacket: (link, packet) => options.onPacket(packet, link.id),
@@ -66,21 +65,13 @@ export class LinkManager {
       central,
       clock,
       random,
-      getIdentity,
-      admitSession: (session, peer) => {
-        if (!peer.advertisement) peer.peerKey = getPeerKey(session.remoteIdentity.peerId);
-        peer.failureCount = 0;
-        return this.admitSession(session);
-      },
-      onAttemptFailure: (peer) => this.peers.recordFailure(peer.peerKey),
+      localPeer,
+      peers: this.peers,
+      links: this.links,
+      admitSession,
       onConnectionEnd: () => this.queueReconcile(),
     });
-    this.peripheralRole = new PeripheralRole({
-      peripheral,
-      clock,
-      getIdentity,
-      admitSession: (session) => this.admitSession(session),
-    });
+    this.peripheralRole = new PeripheralRole({ peripheral, clock, localPeer, admitSession });
     this.advertiser = new Advertiser({
       peripheral,
       clock,
@@ -106,10 +97,13 @@ export class LinkManager {
   }
 
   handleAdvertisement(advertisement: BleAdvertisement): void {
-    const peer = this.peers.recordSighting(advertisement);
-    if (!peer) return;
+    const sighting = this.peers.recordSighting(advertisement);
+    if (!sighting) return;
+
+    const { peer, absenceMs } = sighting;
     this.options.onPeer({ type: 'sighted', peerId: peer.peerKey, rssi: advertisement.rssi });
-    this.queueReconcile();
+    // Nearly every sighting in a settled crowd is of a peer that is already counted and needs no link.
+    if (absenceMs >= this.getNearbyDurationMs() || this.centralRole.isCandidate(peer)) this.queueReconcile();
   }
 
   handleDigestChange(): void {
@@ -159,59 +153,34 @@ export class LinkManager {
   private reconcile(): void {
     const nextDueAtMs = Math.min(
       this.links.evictSurplusLinks(),
-      this.dialBestPeer(),
+      this.centralRole.connectToBestPeer(),
       this.countNearbyPeers(),
     );
     this.advertiser.refresh();
     if (!this.isStopped) this.reconcileTimer.fireBy(nextDueAtMs);
   }
 
-  private dialBestPeer(): number {
-    const links = this.links.listLinks();
-    if (this.centralRole.isAttempting() || links.length >= MAX_LINKS) return Infinity;
-
-    const { clock, localPeer } = this.options;
-    const context = {
-      nowMs: clock.getTimeMs(),
-      digestPrefix: localPeer.digestPrefix,
-      digestChangedAtMs: localPeer.digestChangedAtMs,
-      linkCount: links.length,
-      canHoldOutboundLink: canHoldLink(links, 'outbound'),
-      canDelay: !localPeer.isIos,
-    };
-    const candidates = this.peers
-      .listPeers()
-      .filter((peer) => getConnectTimeMs(peer, context) < Infinity)
-      .filter((peer) => !links.some((link) => link.peerKey === peer.peerKey))
-      .filter((peer) => !this.centralRole.hasConnection(peer.deviceId));
-    const [bestPeer] = candidates
-      .filter((peer) => getConnectTimeMs(peer, context) <= context.nowMs)
-      .sort((first, second) => compareConnectPriority(first, second, context));
-    if (!bestPeer) return Math.min(...candidates.map((peer) => getConnectTimeMs(peer, context)));
-
-    this.centralRole.connect(bestPeer);
-    return Infinity;
+  private getNearbyDurationMs(): number {
+    return this.options.scanner.getPeriodMs() + NEARBY_GRACE_MS;
   }
 
   private countNearbyPeers(): number {
-    const { clock, scanner, onNearbyPeerCount } = this.options;
-    const nowMs = clock.getTimeMs();
-    const links = this.links.listLinks();
-    let peerCount = links.length;
+    const nowMs = this.options.clock.getTimeMs();
+    const nearbyPeerKeys = new Set(this.links.listLinks().map((link) => link.peerKey));
     let nextExpiryAtMs = Infinity;
 
-    for (const peer of this.peers.listPeers()) {
-      const link = links.find(({ peerKey }) => peerKey === peer.peerKey);
-      const expiresAtMs = peer.seenAtMs + scanner.getPeriodMs() + NEARBY_GRACE_MS;
+    for (const { peerKey, seenAtMs } of this.peers.listPeers()) {
+      const expiresAtMs = seenAtMs + this.getNearbyDurationMs();
       if (expiresAtMs > nowMs) {
+        nearbyPeerKeys.add(peerKey);
         nextExpiryAtMs = Math.min(nextExpiryAtMs, expiresAtMs);
-        if (!link) peerCount += 1;
-      } else if (link?.direction === 'inbound') {
+      } else {
         // A central leaves without an event, and a missing advertisement is the first sign of it.
-        link.pingIfSilentSince(expiresAtMs);
+        const link = this.links.findLink(peerKey);
+        if (link?.direction === 'inbound') link.pingIfSilentSince(expiresAtMs);
       }
     }
-    onNearbyPeerCount(peerCount);
+    this.options.onNearbyPeerCount(nearbyPeerKeys.size);
     return nextExpiryAtMs;
   }
 }

@@ -2,17 +2,17 @@ import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
 import type { LinkId } from '../MeshTransport';
 import { LINK_IDLE_MS } from './constants';
-import type { Identity } from './frameCodec';
 import { Link } from './Link';
 import type { LinkListener } from './Link';
 import { decideAdmission, listSurplusLinks, selectLinkToEvict } from './linkPolicy';
+import type { LocalPeer } from './LocalPeer';
 import type { Session } from './Session';
 
 interface LinkTableOptions {
   clock: Clock;
   random: RandomSource;
   listener: LinkListener;
-  getIdentity(): Identity;
+  localPeer: LocalPeer;
   allocateLinkId(): LinkId;
 }
 
@@ -26,18 +26,24 @@ export class LinkTable {
     return this.links.get(linkId);
   }
 
+  findLink(peerKey: string): Link | undefined {
+    for (const link of this.links.values()) {
+      if (link.peerKey === peerKey) return link;
+    }
+    return undefined;
+  }
+
   listLinks(): Link[] {
     return [...this.links.values()];
   }
 
   /** Returns null if the session is refused. */
   openLink(session: Session): Link | null {
-    const { clock, random, listener, getIdentity, allocateLinkId } = this.options;
+    const { clock, random, listener, localPeer, allocateLinkId } = this.options;
     const { direction, remoteIdentity } = session;
-    const identity = getIdentity();
-    const isDigestDifferent = remoteIdentity.digestPrefix !== identity.digestPrefix;
+    const isDigestDifferent = remoteIdentity.digestPrefix !== localPeer.digestPrefix;
     const request = { direction, peerId: remoteIdentity.peerId, isDigestDifferent };
-    const admission = decideAdmission(this.listLinks(), request, identity.peerId, clock.getTimeMs());
+    const admission = decideAdmission(this.listLinks(), request, localPeer.peerId, clock.getTimeMs());
     if (!admission.isAdmitted) return null;
 
     const link = new Link({
@@ -45,7 +51,7 @@ export class LinkTable {
       session,
       clock,
       random,
-      canDelayAcks: !identity.isIos,
+      canDelayAcks: !localPeer.isIos,
       listener: {
         ...listener,
         onClose: (closedLink, reason) => {

@@ -12,6 +12,7 @@ import {
 } from './constants';
 import { decodeFrame, encodeFrame, readSessionTag, SESSION_TAG_COUNT } from './frameCodec';
 import type { Frame, HandshakeFrame, Identity } from './frameCodec';
+import type { LocalPeer } from './LocalPeer';
 import type { AdmitSession, SessionListener } from './Session';
 
 interface OutboundConnectionOptions {
@@ -19,7 +20,7 @@ interface OutboundConnectionOptions {
   central: BleCentral;
   clock: Clock;
   random: RandomSource;
-  getIdentity(): Identity;
+  localPeer: LocalPeer;
   admitSession: AdmitSession;
   /** Fires once, when the connection has been released for any reason. */
   onEnd(): void;
@@ -42,7 +43,7 @@ export class OutboundConnection {
   }
 
   connect(): void {
-    const { central, deviceId, getIdentity } = this.options;
+    const { central, deviceId, localPeer } = this.options;
     this.disconnectTimer.fireAfter(CONNECT_TIMEOUT_MS);
     central
       .connect(deviceId, {
@@ -52,7 +53,7 @@ export class OutboundConnection {
       .then(
         ({ mtu }) => {
           const frameSize = Math.max(MIN_FRAME_SIZE, Math.min(mtu - ATT_HEADER_BYTE_COUNT, MAX_FRAME_SIZE));
-          this.openFrame = { kind: 'open', frameSize, identity: getIdentity() };
+          this.openFrame = { kind: 'open', frameSize, identity: localPeer.getIdentity() };
           this.sendOpenFrame();
         },
         // Failed attempts are routine, Android's status 133 above all, and `onEnd` leads to a retry.

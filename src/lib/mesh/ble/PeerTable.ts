@@ -19,8 +19,6 @@ export interface KnownPeer {
   /** Null for an iPhone. */
   advertisement: MeshAdvertisement | null;
   seenAtMs: number;
-  /** When the sighting was last passed on as news. */
-  reportedAtMs: number;
   /** When the advertised digest was first seen. */
   digestSeenAtMs: number;
   /** In [0, 1). Spreads out and orders connection attempts. */
@@ -28,6 +26,12 @@ export interface KnownPeer {
   failureCount: number;
   recheckCount: number;
   retryAtMs: number;
+}
+
+interface Sighting {
+  peer: KnownPeer;
+  /** The time since the previous sighting. Infinity for a new peer. */
+  absenceMs: number;
 }
 
 /** The peers that scans have found, with the backoff of each. */
@@ -45,12 +49,14 @@ export class PeerTable {
   }
 
   /** Returns null for a repeat of an advertisement that was reported moments ago. */
-  recordSighting({ deviceId, manufacturerData }: BleAdvertisement): KnownPeer | null {
+  recordSighting({ deviceId, manufacturerData }: BleAdvertisement): Sighting | null {
     const nowMs = this.clock.getTimeMs();
     const advertisement = decodeAdvertisement(manufacturerData);
     const key = advertisement?.peerKey ?? deviceId;
     const peer = this.peers.get(key) ?? this.addPeer(key, nowMs);
+    const absenceMs = nowMs - peer.seenAtMs;
     const isRepeat = deviceId === peer.deviceId && isSameAdvertisement(advertisement, peer.advertisement);
+    if (isRepeat && absenceMs < MIN_SIGHTING_INTERVAL_MS) return null;
 
     if (advertisement?.digestPrefix !== peer.advertisement?.digestPrefix) {
       peer.digestSeenAtMs = nowMs;
@@ -59,9 +65,12 @@ export class PeerTable {
     peer.deviceId = deviceId;
     peer.advertisement = advertisement;
     peer.seenAtMs = nowMs;
-    if (isRepeat && nowMs - peer.reportedAtMs < MIN_SIGHTING_INTERVAL_MS) return null;
-    peer.reportedAtMs = nowMs;
-    return peer;
+    return { peer, absenceMs };
+  }
+
+  recordHandshake(peer: KnownPeer, peerKey: string): void {
+    if (!peer.advertisement) peer.peerKey = peerKey;
+    peer.failureCount = 0;
   }
 
   /** Backs off after a failed attempt or a lost link. */
@@ -115,8 +124,7 @@ export class PeerTable {
       peerKey: key,
       deviceId: '',
       advertisement: null,
-      seenAtMs: nowMs,
-      reportedAtMs: -Infinity,
+      seenAtMs: -Infinity,
       digestSeenAtMs: nowMs,
       jitterFraction: this.random.generateFraction(),
       failureCount: 0,

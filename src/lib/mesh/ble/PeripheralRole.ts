@@ -4,13 +4,14 @@ import { RateLimiter } from '../RateLimiter';
 import type { BlePeripheral } from './BlePeripheral';
 import { MAX_HANDSHAKES_PER_SECOND } from './constants';
 import { decodeFrame, encodeFrame, readSessionTag } from './frameCodec';
-import type { Frame, HandshakeFrame, Identity } from './frameCodec';
+import type { Frame, HandshakeFrame } from './frameCodec';
+import type { LocalPeer } from './LocalPeer';
 import type { AdmitSession, Session, SessionListener } from './Session';
 
 interface PeripheralRoleOptions {
   peripheral: BlePeripheral;
   clock: Clock;
-  getIdentity(): Identity;
+  localPeer: LocalPeer;
   admitSession: AdmitSession;
 }
 
@@ -45,7 +46,7 @@ export class PeripheralRole {
     if (isTagTaken || !this.handshakeLimiter.tryAcquire()) return;
 
     // Even a central that is about to be refused learns who this is, and so does not dial again at once.
-    void this.notifyFrame(tag, { kind: 'accept', frameSize, identity: this.options.getIdentity() });
+    void this.notifyFrame(tag, { kind: 'accept', frameSize, identity: this.options.localPeer.getIdentity() });
     if (existingSession) return;
 
     const session: Session = {
