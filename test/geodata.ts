@@ -5,13 +5,15 @@ import initSqlJs from 'sql.js';
 import type { SqliteDatabase } from '../src/lib/db/SqliteDatabase';
 import { Geodata } from '../src/lib/geo/Geodata';
 
-const ASSET_PATH = path.join(__dirname, '../assets/geodata/geodata.db');
+const GEODATA_ASSET_PATH = path.join(__dirname, '../assets/geodata/geodata.db');
 
 let databasePromise: Promise<SqliteDatabase> | undefined;
 
 /** Opens the real asset once. It is read-only, so tests can share it. */
 export function openGeodataDatabase(): Promise<SqliteDatabase> {
-  databasePromise ??= initSqlJs().then(({ Database }) => drizzle(new Database(readFileSync(ASSET_PATH))));
+  databasePromise ??= initSqlJs().then(({ Database }) =>
+    drizzle(new Database(readFileSync(GEODATA_ASSET_PATH))),
+  );
   return databasePromise;
 }
 

@@ -1,23 +1,15 @@
-import type { CircularArea, Coordinates } from '../../lib/geo/coordinates';
+import type { CircularArea } from '../../lib/geo/coordinates';
+import type { MapCamera, Size } from '../../lib/geo/map/camera';
 import type { UserLocations } from '../../lib/geo/proximity';
 
-/** What a map shows, independent of the library that draws it. */
-export interface MapCamera {
-  center: Coordinates;
-  /** The ground distance that one point covers at `center`. */
-  kmPerPoint: number;
-}
-
-/** The online map. It fills its parent. */
+/** The props of the online map, which the offline map also takes. Both fill their parent. */
 export interface TileMapProps {
   camera: MapCamera;
-  /** The size of the parent in points. */
-  size: { width: number; height: number };
+  /** The size of the parent. */
+  size: Size;
   area: CircularArea | null;
   color: string;
   userLocations: UserLocations;
   /** Makes the map pan and zoom. Called when a gesture has ended, never for a change of `camera`. */
   onCameraChange?(camera: MapCamera): void;
-  /** Called once the visible tiles are drawn. Until then the offline map covers this one. */
-  onLoad(): void;
 }

@@ -4,17 +4,19 @@ import { BoundedCache } from './BoundedCache';
 import { calculateDistanceKm } from './coordinates';
 import type { CircularArea, Coordinates } from './coordinates';
 import { formatCoordinates } from './formatGeography';
-import { countries, landTiles, postalCodes, regions } from './geodataSchema';
+import { countries, waterTiles, postalCodes, regions } from './geodataSchema';
 import type { Query } from './geodataSchema';
 import { LocalityRepository } from './LocalityRepository';
 import type { Bounds, Locality, Town } from './LocalityRepository';
 import { listPostalKeys } from './searchKeys';
+import { decodeTile } from './tileCodec';
 
-export interface Country {
+export interface Country extends Coordinates {
   /** ISO 3166-1 alpha-2, in upper case. */
   code: string;
   name: string;
-  hasPostalCodes: boolean;
+  /** Null if the asset has no postal codes of this country. */
+  postalCodeFormat: 'numeric' | 'alphanumeric' | null;
 }
 
 export interface PostalArea {
@@ -36,9 +38,9 @@ const MAX_NEARBY_DISTANCE_KM = 40;
 export class Geodata {
   private readonly localityRepository: LocalityRepository;
   private readonly postalCodeQuery: Query<PostalArea>;
-  private readonly landTileQuery: Query<{ path: string }>;
+  private readonly waterTileQuery: Query<unknown>;
   private readonly areaNames = new BoundedCache<string, string>(1000);
-  private readonly landPaths = new BoundedCache<number, string>(64);
+  private readonly waterPaths = new BoundedCache<number, string | null>(64);
 
   constructor(private readonly database: SqliteDatabase) {
     this.localityRepository = new LocalityRepository(database);
@@ -58,10 +60,10 @@ export class Geodata {
         ),
       )
       .prepare();
-    this.landTileQuery = database
-      .select({ path: landTiles.path })
-      .from(landTiles)
-      .where(eq(landTiles.id, sql.placeholder('tileId')))
+    this.waterTileQuery = database
+      .select({ rings: waterTiles.rings })
+      .from(waterTiles)
+      .where(eq(waterTiles.id, sql.placeholder('tileId')))
       .prepare();
   }
 
@@ -95,9 +97,13 @@ export class Geodata {
     return this.localityRepository.listLabelCandidates(bounds, zoom);
   }
 
-  /** The land of a tile as SVG path data for the even-odd fill rule. Empty in the open sea. */
-  getLandPath(tileId: number): string {
-    return this.landPaths.getOrCreate(tileId, () => this.landTileQuery.all({ tileId })[0]?.path ?? '');
+  /** The sea and lakes of a tile as SVG path data: empty for a tile of land only, null for the open sea. */
+  getWaterPath(tileId: number): string | null {
+    return this.waterPaths.getOrCreate(tileId, () => {
+      // `values` skips Drizzle's row mapping, which turns a blob into a Node Buffer or into text.
+      const [row] = this.waterTileQuery.values({ tileId });
+      return row ? decodeTile(row[0] as Uint8Array) : null;
+    });
   }
 
   private deriveAreaName(area: CircularArea): string {

@@ -1,9 +1,9 @@
 import { and, between, eq, inArray, lte, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SqliteDatabase } from '../db/SqliteDatabase';
-import { calculateDistanceKm, convertToRadians, EARTH_RADIUS_KM } from './coordinates';
+import { calculateDistanceKm, convertToRadians, KM_PER_DEGREE } from './coordinates';
 import type { CircularArea, Coordinates } from './coordinates';
-import { COORDINATE_SCALE, MAX_LABEL_ZOOM } from './geodataFormat';
+import { encodeDegrees, MAX_LABEL_ZOOM } from './geodataFormat';
 import { countries, localities, localityNames, regions } from './geodataSchema';
 import type { Query } from './geodataSchema';
 import { createSearchKey } from './searchKeys';
@@ -28,12 +28,11 @@ export interface Bounds {
   halfWidth: number;
 }
 
-const KM_PER_DEGREE = convertToRadians(EARTH_RADIUS_KM);
 const MAX_SEARCH_RESULT_COUNT = 20;
 const MAX_LABEL_CANDIDATE_COUNT = 60;
 /** SQL ranks by a planar distance; this many of its rows are then measured on the sphere. */
 const DISTANCE_CANDIDATE_COUNT = 8;
-const HALF_TURN = sql.raw(String(180 * COORDINATE_SCALE));
+const HALF_TURN = sql.raw(String(encodeDegrees(180)));
 
 const LOCALITY_FIELDS = {
   id: localities.id,
@@ -53,10 +52,6 @@ const isInBounds = and(
   sql`${localities.lat} between ${sql.placeholder('south')} and ${sql.placeholder('north')}`,
   sql`abs(${longitudeOffset}) <= ${sql.placeholder('halfWidth')}`,
 );
-
-function encodeDegrees(degrees: number): number {
-  return Math.round(degrees * COORDINATE_SCALE);
-}
 
 function createBoundsParameters(bounds: Bounds, zoom: number): Record<string, number> {
   return {

@@ -9,6 +9,7 @@ export interface CircularArea {
 }
 
 export const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
 export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -21,8 +21,12 @@ export const TILE_LEVELS = [
   { zoom: 2, extent: 1024 },
   { zoom: 4, extent: 1024 },
   { zoom: 6, extent: 1024 },
-  { zoom: 8, extent: 4096 },
+  { zoom: 8, extent: 2048 },
 ] as const satisfies TileLevel[];
+
+export function encodeDegrees(degrees: number): number {
+  return Math.round(degrees * COORDINATE_SCALE);
+}
 
 /** Numbers the tiles of all zoom levels consecutively, row by row. */
 export function getTileId(zoom: number, column: number, row: number): number {

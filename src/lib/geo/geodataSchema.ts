@@ -1,4 +1,4 @@
-import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { COORDINATE_SCALE } from './geodataFormat';
 
 // These tables are created by tools/geodata/src/schema.sql.
@@ -11,7 +11,9 @@ const degrees = customType<{ data: number; driverData: number }>({
 export const countries = sqliteTable('countries', {
   code: text('code').primaryKey(),
   name: text('name').notNull(),
-  hasPostalCodes: integer('has_postal_codes', { mode: 'boolean' }).notNull(),
+  postalCodeFormat: text('postal_code_format', { enum: ['numeric', 'alphanumeric'] }),
+  lat: degrees('lat').notNull(),
+  lon: degrees('lon').notNull(),
 });
 
 export const regions = sqliteTable('regions', {
@@ -47,12 +49,13 @@ export const postalCodes = sqliteTable('postal_codes', {
   lon: degrees('lon').notNull(),
 });
 
-export const landTiles = sqliteTable('land_tiles', {
+export const waterTiles = sqliteTable('water_tiles', {
   id: integer('id').primaryKey(),
-  path: text('path').notNull(),
+  rings: blob('rings').notNull(),
 });
 
 /** A prepared statement with named placeholders. */
 export interface Query<Row> {
   all(parameters: Record<string, unknown>): Row[];
+  values(parameters: Record<string, unknown>): unknown[][];
 }

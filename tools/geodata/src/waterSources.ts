@@ -1,5 +1,5 @@
 import { geoArea, geoEquirectangular, geoPath } from 'd3-geo';
-import type { GeometryCollection, MultiPolygon, Position } from 'geojson';
+import type { FeatureCollection, GeometryCollection, MultiPolygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
 import { EARTH_RADIUS_KM } from '../../../src/lib/geo/coordinates';
@@ -30,9 +30,17 @@ export function loadDetailedWater(): Polygon[] {
   ];
 }
 
+function readLandPolygons(): Polygon[] {
+  const topology = readPackageJson<Topology>('world-atlas/land-10m.json');
+  const { features } = feature(topology, 'land') as FeatureCollection<MultiPolygon>;
+  // A few degenerate islets are wound backwards. Each would cover the sphere and swap land with water.
+  return features
+    .flatMap(({ geometry }) => geometry.coordinates)
+    .filter((coordinates) => geoArea({ type: 'Polygon', coordinates }) < 2 * Math.PI);
+}
+
 /** The world as one polygon of water, whose holes are the land. */
 export function loadOverviewWater(): Polygon[] {
-  const topology = readPackageJson<Topology>('world-atlas/land-10m.json');
   const landRings: Position[][] = [];
   const addPoint = (x: number, y: number): void => {
     landRings.at(-1)?.push([Number(x.toFixed(4)), -Number(y.toFixed(4))]);
@@ -51,7 +59,7 @@ export function loadOverviewWater(): Polygon[] {
     },
     lineTo: addPoint,
     closePath: () => landRings.at(-1)?.push(landRings.at(-1)?.[0] ?? []),
-  })(feature(topology, 'land'));
+  })({ type: 'MultiPolygon', coordinates: readLandPolygons() });
 
   const worldRing = [
     [-180, -90],
