@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import { loadEnvironment } from './dev/scripts/environment';
-import { findChromium } from './e2e/harness/findChromium';
 import type { HarnessOptions } from './e2e/harness/fixtures';
 
 loadEnvironment();
@@ -25,7 +24,7 @@ const screenshotProjects = [
 }));
 
 export default defineConfig<HarnessOptions>({
-  globalSetup: './e2e/harness/startMetro.ts',
+  globalSetup: './e2e/harness/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -38,7 +37,7 @@ export default defineConfig<HarnessOptions>({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },
   projects: [{ name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' }, ...screenshotProjects],
 });

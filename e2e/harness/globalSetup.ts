@@ -1,7 +1,10 @@
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { findFreePort } from '../../dev/scripts/ports';
 import { assertServerPackagesAreInstalled } from '../../dev/scripts/server';
+import { findChromium } from './findChromium';
 import { startService } from './startService';
+
+type Teardown = () => Promise<void>;
 
 /** Builds the bundle now, so that the first test's timeout does not include the build. */
 async function buildBundle(previewUrl: string): Promise<void> {
@@ -17,35 +20,31 @@ async function buildBundle(previewUrl: string): Promise<void> {
   }
 }
 
-/** Playwright's global setup. Sets PREVIEW_URL for the workers, unless it already names a running Metro. */
-export default async function startMetro(): Promise<(() => Promise<void>) | undefined> {
-  assertServerPackagesAreInstalled();
-  if (process.env.PREVIEW_URL) {
-    await buildBundle(process.env.PREVIEW_URL);
-    return undefined;
-  }
-
-  const port = await findFreePort();
-  process.env.PREVIEW_URL = `http://localhost:${port}`;
-  const stopMetro = await startService({
-    args: [
-      require.resolve('expo/bin/cli'),
-      'start',
-      'dev',
-      '--dev-client',
-      '--localhost',
-      '--port',
-      String(port),
-    ],
+function startMetro(port: number): Promise<Teardown> {
+  return startService({
+    args: [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', '--localhost', `--port=${port}`],
     cwd: ROOT_DIRECTORY,
     // CI turns off file watching. The other three keep Expo from contacting its servers.
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-    readinessUrl: `${process.env.PREVIEW_URL}/status`,
+    readinessUrl: `http://localhost:${port}/status`,
   });
+}
+
+/** Sets CHROMIUM_PATH and PREVIEW_URL for the workers. Starts Metro unless PREVIEW_URL names a running one. */
+export default async function runGlobalSetup(): Promise<Teardown | undefined> {
+  assertServerPackagesAreInstalled();
+  process.env.CHROMIUM_PATH = findChromium();
+
+  let stopMetro: Teardown | undefined;
+  if (!process.env.PREVIEW_URL) {
+    const port = await findFreePort();
+    stopMetro = await startMetro(port);
+    process.env.PREVIEW_URL = `http://localhost:${port}`;
+  }
   try {
     await buildBundle(process.env.PREVIEW_URL);
   } catch (error) {
-    await stopMetro();
+    await stopMetro?.();
     throw error;
   }
   return stopMetro;
