@@ -42,6 +42,7 @@ export function revokeOwnKey({ runAndSettle, services, world }: TestApp): Promis
 }
 
 /** Links a second phone, which has no network, to the app's phone. */
-export function addNearbyPhone({ device, runAndSettle, world }: TestApp): Promise<void> {
-  return runAndSettle(async () => world.setInRange(device, await world.launchDevice({ isOnline: false })));
+export async function addNearbyPhone({ device, runAndSettle, world }: TestApp): Promise<void> {
+  const peer = await world.launchDevice({ isOnline: false });
+  await runAndSettle(() => world.setInRange(device, peer));
 }

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { ReactElement, RefCallback } from 'react';
 import { View } from 'react-native';
 import type { TextInput } from 'react-native';
-import { CATEGORY_ICONS, CATEGORY_LABELS } from '../../components/alert/alertAppearance';
+import { CATEGORY_ICONS, CATEGORY_LABELS, SEVERITY_LABELS } from '../../components/alert/alertAppearance';
 import { RowGroup, Section, SegmentedControl, TextField } from '../../components/ui';
 import { severityColors } from '../../design-system';
 import { CATEGORIES, SEVERITIES } from '../../lib/alerts/alert';
@@ -15,7 +15,6 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../lib/issuer/draftValidation';
 import type { DraftErrors } from '../../lib/issuer/draftValidation';
-import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { AreaField } from './AreaField';
 import { ChipGrid } from './ChipGrid';
 import { ExpiryField } from './ExpiryField';

@@ -11,7 +11,7 @@ import { useTime } from '../../store/hooks';
 import { ChipGrid } from './ChipGrid';
 import { formatLifetime } from './formatLifetime';
 
-const PRESET_OPTIONS = [0.25, 0.5, 1, 3, 6, 12, 24, 48, 72].map((hourCount) => ({
+const PRESET_OPTIONS = [0.25, 0.5, 1, 3, 6, 12, 24, 72].map((hourCount) => ({
   value: hourCount * HOUR_MS,
   label: formatLifetime(hourCount * HOUR_MS),
 }));
@@ -49,7 +49,7 @@ export function ExpirySheet({ isVisible, expiry, error, onChange, onClose }: Exp
         <ChipGrid
           label="Time until expiry"
           options={PRESET_OPTIONS}
-          columnWidths={['31%']}
+          columnWidths={['48%']}
           value={expiry.kind === 'duration' ? expiry.durationMs : null}
           onChange={selectPreset}
         />

@@ -2,11 +2,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
-import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
+import { CATEGORY_LABELS, SEVERITY_LABELS } from '../../components/alert/alertAppearance';
 import { BottomSheet, Button, IconButton, NavigationRow, RowGroup, Text } from '../../components/ui';
 import { colors, severityColors, spacing } from '../../design-system';
 import type { Draft } from '../../lib/issuer/draft';
-import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { ALERT_TEMPLATES } from './alertTemplates';
 import type { AlertTemplate } from './alertTemplates';
 

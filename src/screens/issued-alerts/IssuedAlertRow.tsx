@@ -3,14 +3,18 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
-import { CATEGORY_ICONS, getAlertColor, isAlertInForce } from '../../components/alert/alertAppearance';
+import {
+  CATEGORY_ICONS,
+  getAlertColor,
+  isAlertInForce,
+  SEVERITY_LABELS,
+} from '../../components/alert/alertAppearance';
 import { SeverityPill } from '../../components/alert/SeverityPill';
 import { useAreaLabel } from '../../components/alert/useAreaLabel';
 import { Button, IconTile, Pill, PillRow, PressableScale, RowGroup, Text } from '../../components/ui';
 import { colors, spacing } from '../../design-system';
 import { getAlertArea } from '../../lib/alerts/alert';
 import type { IssuedAlert } from '../../lib/issuer/issuedAlert';
-import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { useTime } from '../../store/hooks';
 import { describeDelivery } from './describeDelivery';
 import { getStatusPill } from './getStatusPill';

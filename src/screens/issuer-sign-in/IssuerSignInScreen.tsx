@@ -3,9 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { describeIssuerFailure } from '../../components/alert/describeIssuerFailure';
 import { Banner, Button, CompactHeader, IconTile, Screen, Text, TextField } from '../../components/ui';
@@ -22,6 +24,7 @@ export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn
     resolver: zodResolver(signInSchema),
     defaultValues: { email: previousEmail ?? '', password: '' },
   });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { isSubmitting } = formState;
   const failureMessage = formState.errors.root?.message;
 
@@ -51,17 +54,13 @@ export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn
   return (
     <Screen
       header={<CompactHeader />}
+      scrollRef={scrollRef}
       footer={
-        <>
-          {failureMessage !== undefined && (
-            <Banner icon={CircleAlert} color={colors.danger} message={failureMessage} isAnnounced />
-          )}
-          <Button
-            label={isSubmitting ? 'Signing in…' : 'Sign in'}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={isSubmitting ? 'Signing in…' : 'Sign in'}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <View style={styles.introduction}>
@@ -69,7 +68,7 @@ export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn
         <Text variant="title" role="heading" style={styles.title}>
           Issuer sign-in
         </Text>
-        <Text variant="reading" color={colors.textSecondary}>
+        <Text color={colors.textSecondary}>
           {"For staff who send alerts. You don't need an account to receive them."}
         </Text>
       </View>
@@ -118,6 +117,12 @@ export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn
           />
         )}
       />
+      {failureMessage !== undefined && (
+        // On a small phone the banner appears below the visible part of the form.
+        <View onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}>
+          <Banner icon={CircleAlert} color={colors.danger} message={failureMessage} isAnnounced />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { CATEGORY_LABELS } from '../../components/alert/alertAppearance';
+import { CATEGORY_LABELS, SEVERITY_LABELS } from '../../components/alert/alertAppearance';
 import { Banner } from '../../components/ui';
 import { colors } from '../../design-system';
 import type { Alert } from '../../lib/alerts/alert';
-import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 
 /** Tells the issuer how recipients' settings will treat the alert. */
 export function SoundBanner({ severity, category }: Pick<Alert, 'severity' | 'category'>): ReactElement {
