@@ -26,7 +26,7 @@ const USAGE_DESCRIPTIONS = {
 interface AppVariant {
   name: string;
   applicationId: string;
-  /** The path from the Expo project root to this directory. */
+  /** Absolute unless this is the project root: prebuild resolves icon paths against the working directory. */
   repositoryRoot: string;
 }
 
