@@ -1,7 +1,6 @@
 const ESM_PACKAGES = [
   '@noble',
   '@scure',
-  'canonicalize',
   'd3-.*',
   'internmap',
   'nanoevents',
@@ -24,8 +23,6 @@ const NATIVE_TEST_PATTERNS = [
 
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/tools/geodata/node_modules/'],
-  // canonicalize exports only the "import" condition, which Jest's resolver does not apply.
-  moduleNameMapper: { '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js' },
   transformIgnorePatterns: [`/node_modules/(?!(${[...ESM_PACKAGES, ...NATIVE_PACKAGES].join('|')})/)`],
 };
 

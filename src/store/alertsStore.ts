@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
-import type { HistoryFilter } from '../lib/alerts/AlertRepository';
+import type { HistoryFilter } from '../lib/alerts/historyFilter';
 import type { ReceivedAlert } from '../lib/alerts/ReceivedAlert';
 import type { Engine } from '../lib/engine/createEngine';
 import { describeIssuedAlert } from '../lib/issuer/issuedAlert';

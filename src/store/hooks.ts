@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../bootstrap/ServicesProvider';
 import { buildAlertLists } from '../lib/alerts/alertLists';
 import type { AlertLists } from '../lib/alerts/alertLists';
-import type { HistoryFilter } from '../lib/alerts/AlertRepository';
+import type { HistoryFilter } from '../lib/alerts/historyFilter';
 import type { ReceivedAlert } from '../lib/alerts/ReceivedAlert';
 import type { Geodata } from '../lib/geo/Geodata';
 import type { IssuedAlert } from '../lib/issuer/issuedAlert';

@@ -1,7 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
 import { EMPTY_DRAFT } from '../../src/lib/issuer/draft';
 import { listSoundedIds } from '../engine/deviceQueries';
-import { VALID_DRAFT } from '../engine/engineFixtures';
+import { formatTimestamp, VALID_DRAFT } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';
 import { createSignedAlert, createTestIssuer } from '../signedFixtures';
 import { START_TIME_MS } from '../VirtualClock';
@@ -165,6 +165,16 @@ describe('the upload queue', () => {
     await world.waitUntilSettled();
 
     expect(world.server.feed).toEqual([alert]);
+  });
+
+  it('uploads a future-dated alert from the mesh when its date arrives', async () => {
+    const device = await world.launchDevice();
+    const futureAlert = createSignedAlert({ issuedAt: formatTimestamp(HOUR_MS) });
+    await world.receiveFromMesh(device, futureAlert);
+
+    await world.clock.advanceBy(HOUR_MS);
+
+    expect(world.server.feed).toEqual([futureAlert]);
   });
 
   it('does not upload an alert from the mesh that the feed already has', async () => {

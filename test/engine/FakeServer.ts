@@ -1,6 +1,9 @@
 import type { Alert, IssuerKey } from '../../src/lib/alerts/alert';
 import type { Clock } from '../../src/lib/system/Clock';
+import { MINUTE_MS } from '../../src/lib/system/durations';
 import { DEFAULT_ISSUER, signIssuerKey } from '../signedFixtures';
+
+const MAX_FUTURE_DATING_MS = 10 * MINUTE_MS;
 
 export const TEST_ACCOUNT = { email: 'duty@harbor.example', password: 'correct-test-password' };
 
@@ -127,6 +130,9 @@ export class FakeServer {
   private acceptAlert(alert: Alert): FakeResponse {
     if (this.issuerKeys.get(alert.keyId)?.revoked) {
       return { status: 403, data: { message: 'This key has been revoked.' } };
+    }
+    if (Date.parse(alert.issuedAt) > this.clock.getTimeMs() + MAX_FUTURE_DATING_MS) {
+      return { status: 422, data: { message: "This phone's clock is wrong." } };
     }
     if (this.feed.some(({ id }) => id === alert.id)) {
       return { status: 200 };

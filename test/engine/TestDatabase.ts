@@ -9,8 +9,8 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../src/lib/db/migrations')
 
 /** A real SQLite database in memory that outlives the simulated processes of one phone. */
 export class TestDatabase {
-  /** Runs before each statement of the engine. Throwing from it fails the statement. */
-  beforeStatement: (sql: string) => void = () => undefined;
+  /** Runs before each writing statement of the engine, `commit` included. */
+  beforeWrite: () => void = () => undefined;
   private client: Database | null = null;
 
   /** `isProcessAlive` cuts a killed process off. Its open transaction, if any, rolls back. */
@@ -18,13 +18,13 @@ export class TestDatabase {
     this.client ??= new (await initSqlJs()).Database();
     migrate(drizzle(this.client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     const logQuery = (sql: string): void => {
-      if (sql === 'rollback') {
+      if (sql === 'rollback' || sql.startsWith('select')) {
         return;
       }
+      this.beforeWrite();
       if (!isProcessAlive()) {
         throw new Error('the process was killed');
       }
-      this.beforeStatement(sql);
     };
     return drizzle(this.client, { logger: { logQuery } });
   }

@@ -118,6 +118,10 @@ export class TestDevice<Transport extends MeshTransport = MeshTransport> {
     startEngine(this.engine);
   }
 
+  isRunning(): boolean {
+    return this.process.isAlive;
+  }
+
   /** Ends the process at once: its timers, listeners, sockets and pending writes stop. */
   kill(): void {
     this.process.isAlive = false;

@@ -19,6 +19,8 @@ interface AlertLifecycleOptions {
 /** Derives `state` and `inArea` from cancellations, the time and the user's area. */
 export class AlertLifecycle {
   private readonly expiryTimer: Timer;
+  /** The latest time that a state was derived from. An earlier process may have used any time. */
+  private latestEvaluationMs = Infinity;
 
   constructor(private readonly options: AlertLifecycleOptions) {
     this.expiryTimer = new Timer(options.clock, () => this.updateActiveAlerts());
@@ -38,7 +40,9 @@ export class AlertLifecycle {
     const { alert, expiresAtMs } = receivedAlert;
     const cancellation = alert.cancelsId === null ? alertStore.findCancellation(alert) : undefined;
     const cancelledAtMs = cancellation ? Date.parse(cancellation.alert.issuedAt) : null;
-    const state = deriveAlertState({ cancelledAtMs, expiresAtMs }, serverClock.getTimeMs());
+    const nowMs = serverClock.getTimeMs();
+    this.latestEvaluationMs = Math.max(this.latestEvaluationMs, nowMs);
+    const state = deriveAlertState({ cancelledAtMs, expiresAtMs }, nowMs);
     alertStore.stageAlert({ ...receivedAlert, cancelledAtMs, state, inArea: userArea.containsAlert(alert) });
 
     const target = alert.cancelsId === null ? undefined : alertStore.getAlert(alert.cancelsId);
@@ -51,8 +55,10 @@ export class AlertLifecycle {
   updateActiveAlerts(): void {
     const { alertRepository, alertStore, serverClock, userArea } = this.options;
     const nowMs = serverClock.getTimeMs();
-    const prematurelyExpiredAlerts = alertStore.getAlerts(alertRepository.listPrematurelyExpiredIds(nowMs));
-    for (const stored of [...alertStore.listActiveAlerts(), ...prematurelyExpiredAlerts]) {
+    const prematurelyExpiredIds =
+      nowMs < this.latestEvaluationMs ? alertRepository.listPrematurelyExpiredIds(nowMs) : [];
+    this.latestEvaluationMs = nowMs;
+    for (const stored of [...alertStore.listActiveAlerts(), ...alertStore.getAlerts(prematurelyExpiredIds)]) {
       const state = deriveAlertState(stored, nowMs);
       const inArea = userArea.containsAlert(stored.alert);
       if (state !== stored.state || inArea !== stored.inArea) {

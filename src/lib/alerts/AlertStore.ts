@@ -115,7 +115,7 @@ export class AlertStore {
     const alertIds = deletedAlerts.map(({ alert }) => alert.id);
     const isDeleted = this.errors.attemptWrite('delete alerts', () => {
       this.database.transaction(() => {
-        this.repository.deleteAlerts(alertIds);
+        alertIds.forEach((alertId) => this.repository.deleteAlert(alertId));
         writeInTransaction?.();
       });
     });

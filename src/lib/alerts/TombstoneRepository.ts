@@ -1,4 +1,5 @@
-import { and, eq, gt, lte, notExists } from 'drizzle-orm';
+import { and, eq, gt, lte, notExists, sql } from 'drizzle-orm';
+import type { PreparedQuery } from '../db/PreparedQuery';
 import { alerts, tombstones } from '../db/schema';
 import type { SqliteDatabase } from '../db/SqliteDatabase';
 import type { ReceivedAlert } from './ReceivedAlert';
@@ -7,7 +8,21 @@ export type Tombstone = typeof tombstones.$inferSelect;
 
 /** Remembers deleted alerts, so that the feed and the mesh do not bring them back. */
 export class TombstoneRepository {
-  constructor(private readonly database: SqliteDatabase) {}
+  private readonly idQuery: PreparedQuery<Tombstone>;
+  private readonly hashQuery: PreparedQuery<Tombstone>;
+
+  constructor(private readonly database: SqliteDatabase) {
+    this.idQuery = database
+      .select()
+      .from(tombstones)
+      .where(eq(tombstones.id, sql.placeholder('alertId')))
+      .prepare();
+    this.hashQuery = database
+      .select()
+      .from(tombstones)
+      .where(eq(tombstones.hash, sql.placeholder('hash')))
+      .prepare();
+  }
 
   saveTombstone({ alert, hash }: ReceivedAlert): void {
     const { id, issuerId, keyId } = alert;
@@ -20,11 +35,11 @@ export class TombstoneRepository {
   }
 
   findTombstone(alertId: string): Tombstone | undefined {
-    return this.database.select().from(tombstones).where(eq(tombstones.id, alertId)).get();
+    return this.idQuery.all({ alertId })[0];
   }
 
   hasHash(hash: string): boolean {
-    return this.database.select().from(tombstones).where(eq(tombstones.hash, hash)).get() !== undefined;
+    return this.hashQuery.all({ hash }).length > 0;
   }
 
   /** The tombstones of alerts that are neither expired nor cancelled. */

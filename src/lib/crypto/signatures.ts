@@ -29,3 +29,8 @@ export function verifyFields(fields: object, signature: string, publicKey: strin
     zip215: false,
   });
 }
+
+/** The first key operation of a process builds a table, which costs about ten verifications. */
+export function precomputeSignatureTable(): void {
+  ed25519.Point.BASE.multiply(2n);
+}

@@ -1,3 +1,4 @@
+import { precomputeSignatureTable } from '../crypto/signatures';
 import { MINUTE_MS } from '../system/durations';
 import { Timer } from '../system/Timer';
 import type { Engine } from './createEngine';
@@ -7,8 +8,12 @@ function runMaintenance(engine: Engine): void {
   engine.lifecycle.updateActiveAlerts();
   engine.notifications.dispatchPending();
   engine.inventory.updateSnapshot();
-  engine.peerSightings.saveSightings();
   engine.locationTracker.updateTracking();
+  engine.peerSightings.forgetOldSightings();
+  // A write a minute, all day, would cost more battery than a statistic is worth.
+  if (engine.appStateMonitor.isForeground()) {
+    engine.peerSightings.saveSightings();
+  }
 }
 
 /** Catches up after a period in which the process may have been suspended. */
@@ -49,6 +54,8 @@ export function startEngine(engine: Engine): void {
   engine.onlineSync.start();
   engine.uploadQueue.start();
   engine.backgroundServiceController?.start();
+  // While the first requests are under way, so that no alert waits for it.
+  void clock.yieldToEventLoop().then(precomputeSignatureTable);
 
   const minuteTimer: Timer = new Timer(clock, () => {
     minuteTimer.restart(MINUTE_MS);
@@ -56,7 +63,7 @@ export function startEngine(engine: Engine): void {
     void deviceAccess.refresh();
   });
   minuteTimer.restart(MINUTE_MS);
-  engine.peerSightings.saveSightings();
+  engine.peerSightings.forgetOldSightings();
   appStateMonitor.onChange((isForeground) => {
     if (isForeground) {
       errors.logRejection('resume in the foreground', resumeEngine(engine));

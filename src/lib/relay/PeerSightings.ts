@@ -36,8 +36,7 @@ export class PeerSightings {
     }
   }
 
-  /** Forgets the old sightings and saves the rest. */
-  saveSightings(): void {
+  forgetOldSightings(): void {
     const nowMs = this.serverClock.getTimeMs();
     for (const { peerId, lastSeenAtMs } of this.sightings.values()) {
       // The absolute value also drops sightings from before the clock was set back.
@@ -47,6 +46,9 @@ export class PeerSightings {
       }
     }
     this.recentPeerCount.setValue(this.sightings.size);
+  }
+
+  saveSightings(): void {
     if (this.hasUnsavedChanges) {
       this.hasUnsavedChanges = !this.errors.attemptWrite('save peer sightings', () => this.replaceRows());
     }

@@ -3,6 +3,7 @@ import { compareAlertPriority } from '../alerts/alert';
 import type { AlertRepository } from '../alerts/AlertRepository';
 import type { AlertStore } from '../alerts/AlertStore';
 import type { ReceivedAlert } from '../alerts/ReceivedAlert';
+import { MAX_ALERT_LIFETIME_MS } from '../alerts/validation';
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError, convertToApiError } from '../api/ApiError';
 import type { IssuerAccount } from '../issuer/IssuerAccount';
@@ -95,7 +96,7 @@ export class UploadQueue {
   }
 
   private async uploadAlert(stored: ReceivedAlert): Promise<void> {
-    const { alertStore } = this.options;
+    const { alertStore, serverClock } = this.options;
     const alertId = stored.alert.id;
     const failureCount = this.retries.get(alertId)?.failureCount ?? 0;
     this.retries.get(alertId)?.cancelTimeout();
@@ -107,10 +108,14 @@ export class UploadQueue {
     if (alertStore.getAlert(alertId)?.uploadState !== 'queued') {
       return;
     }
+    const msUntilIssued = Date.parse(stored.alert.issuedAt) - serverClock.getTimeMs();
     if (!error) {
       alertStore.updateAlert(alertId, { uploadState: 'uploaded' });
     } else if (error.isTransient()) {
       this.scheduleRetry(alertId, failureCount + 1, error.retryAfterMs);
+    } else if (!stored.isOwn && msUntilIssued > 0) {
+      // The server refuses an alert before its date, and nobody taps Retry on a relaying phone.
+      this.scheduleRetry(alertId, failureCount + 1, Math.min(msUntilIssued, MAX_ALERT_LIFETIME_MS));
     } else {
       alertStore.updateAlert(alertId, { uploadState: 'failed', uploadFailureMessage: error.message });
     }
