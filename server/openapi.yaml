@@ -234,6 +234,10 @@ paths:
           in: path
           required: true
           schema: { $ref: '#/components/schemas/Uuid' }
+        - name: revoked
+          in: query
+          description: Ignored. The Atom feed adds it so that a withdrawal has a URL that no consumer has seen.
+          schema: { type: boolean }
       responses:
         '200':
           description: A CAP 1.2 document.

@@ -4,6 +4,7 @@ import type { Express } from 'express';
 import helmet from 'helmet';
 import { createAlertsRouter } from '../alerts/alertsRouter.js';
 import { createAuthRouter } from '../auth/authRouter.js';
+import { createCapRouter } from '../cap/capRouter.js';
 import { createHealthRouter } from '../health/healthRouter.js';
 import { createKeysRouter } from '../keys/keysRouter.js';
 import { createPushRouter } from '../push/pushRouter.js';
@@ -43,6 +44,7 @@ export function createApp(context: ServerContext): Express {
   app.use(createKeysRouter(context));
   app.use(createPushRouter(context));
   app.use(createAuthRouter(context));
+  app.use(createCapRouter(context));
 
   app.use(() => {
     throw httpErrors.routeNotFound();

@@ -17,6 +17,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, headers, message } = toHttpError(error);
-    response.status(status).set(headers).json({ message });
+    // json() would keep a content type that the route set before it failed.
+    response.status(status).set(headers).type('json').json({ message });
   };
 }

@@ -31,16 +31,19 @@ interface RejectedRequest extends Error {
 function describeSchemaViolation({
   errors: [violation],
 }: InstanceType<typeof validatorErrors.BadRequest>): HttpError {
-  const keyword = violation?.errorCode?.split('.')[0];
-  if (violation === undefined || keyword === undefined) {
-    return httpErrors.malformedRequest(violation?.message ?? 'it does not follow the API contract');
-  }
-  // The path has the form /body/title or /query/since.
+  if (violation === undefined) return httpErrors.malformedRequest('it does not follow the API contract');
+  // The path has the form /body/title or /query/since, and the errorCode the form pattern.openapi.validation.
   const field = violation.path.split('/').at(-1) || 'body';
-  return httpErrors.invalidField(
-    field,
-    PROBLEM_BY_KEYWORD[keyword] ?? violation.message.replace('NOT', 'not'),
-  );
+  const keyword = violation.errorCode?.split('.')[0];
+  if (keyword !== undefined) {
+    return httpErrors.invalidField(
+      field,
+      PROBLEM_BY_KEYWORD[keyword] ?? violation.message.replace('NOT', 'not'),
+    );
+  }
+  return violation.path.startsWith('/query/')
+    ? httpErrors.invalidField(field, 'is empty or not a known query parameter')
+    : httpErrors.malformedRequest(violation.message);
 }
 
 function translateError(error: RejectedRequest): Error {
