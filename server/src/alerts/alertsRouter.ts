@@ -2,6 +2,7 @@ import { Router } from 'express';
 import type { Response } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { authenticateSession } from '../auth/sessions.js';
+import { createSharedQuery } from '../db/batching.js';
 import { HttpError, httpErrors } from '../http/httpErrors.js';
 import type { ServerContext } from '../ServerContext.js';
 import type { Alert } from './alert.js';
@@ -9,12 +10,11 @@ import { readFeedPage } from './feed.js';
 import { publishAlert } from './publishAlert.js';
 import type { PublishResult } from './publishAlert.js';
 
-function parseSince(text: string | undefined): Date | undefined {
-  if (text === undefined) return undefined;
-  const since = new Date(text);
+function parseSinceMs(text: string): number {
+  const sinceMs = Date.parse(text);
   // The date-time format also admits leap seconds, which Date does not.
-  if (Number.isNaN(since.getTime())) throw httpErrors.invalidField('since', 'is not a calendar date');
-  return since;
+  if (Number.isNaN(sinceMs)) throw httpErrors.invalidField('since', 'is not a calendar date');
+  return sinceMs;
 }
 
 export function createAlertsRouter({ database, config, metrics, addressPolicy }: ServerContext): Router {
@@ -22,6 +22,15 @@ export function createAlertsRouter({ database, config, metrics, addressPolicy }:
   const invalidSignatureLimiter = new RateLimiterMemory({
     points: config.INVALID_SIGNATURES_PER_MINUTE,
     duration: 60,
+  });
+  // Phones that were connected together hold the same cursor, so they share the query and the body.
+  const readPage = createSharedQuery(async (sinceMs: number | 'unexpired') => {
+    const page = await readFeedPage(database, sinceMs === 'unexpired' ? undefined : new Date(sinceMs));
+    return {
+      body: Buffer.from(`[${page.alertJsons.join(',')}]`),
+      nextSince: page.nextSince.toISOString(),
+      hasMore: page.hasMore,
+    };
   });
   const router = Router();
 
@@ -31,11 +40,13 @@ export function createAlertsRouter({ database, config, metrics, addressPolicy }:
   }
 
   router.get('/alerts', async (request, response) => {
-    const page = await readFeedPage(database, parseSince(request.query.since as string | undefined));
-    const nextSince = page.nextSince.toISOString();
+    const { since } = request.query;
+    const { body, nextSince, hasMore } = await readPage(
+      typeof since === 'string' ? parseSinceMs(since) : 'unexpired',
+    );
     response.set('Next-Since', nextSince);
-    if (page.hasMore) response.links({ next: `/alerts?since=${nextSince}` });
-    response.type('json').send(`[${page.alertJsons.join(',')}]`);
+    if (hasMore) response.links({ next: `/alerts?since=${nextSince}` });
+    response.type('json').send(body);
   });
 
   router.post('/alerts', async (request, response) => {

@@ -2,10 +2,12 @@ import { STATUS_CODES } from 'node:http';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
+import { createBatchedQuery } from '../db/batching.js';
 import { SECOND_MS } from '../durations.js';
 import { HttpError, httpErrors } from '../http/httpErrors.js';
 import type { ServerContext } from '../ServerContext.js';
-import { authenticateDevice } from './devices.js';
+import { authenticateDevices } from './devices.js';
+import { encodeTextFrame } from './protocol.js';
 import { HEARTBEAT_INTERVAL_MS, PushSocket, SUBSCRIBE_TIMEOUT_MS } from './PushSocket.js';
 import type { PushSocketHost } from './PushSocket.js';
 
@@ -13,6 +15,7 @@ const WEB_SOCKET_OPTIONS = {
   noServer: true,
   clientTracking: false,
   maxPayload: 1024,
+  perMessageDeflate: false,
   closeTimeout: 5 * SECOND_MS,
 };
 
@@ -29,7 +32,7 @@ export class PushServer {
     this.socketHost = {
       logger,
       metrics,
-      authenticateDevice: (token) => authenticateDevice(database, token),
+      authenticateDevice: createBatchedQuery((tokens) => authenticateDevices(database, tokens)),
       handleSubscribed: (socket) => {
         this.removeUnsubscribed(socket);
         metrics.subscribers.set(this.subscribers.add(socket).size);
@@ -62,15 +65,15 @@ export class PushServer {
       const sockets = this.unsubscribedByAddress.get(address) ?? new Set();
       this.unsubscribedByAddress.set(
         address,
-        sockets.add(new PushSocket(webSocket, address, this.socketHost)),
+        sockets.add(new PushSocket(webSocket, stream, address, this.socketHost)),
       );
     });
   }
 
   broadcast(messages: string[]): void {
     if (messages.length === 0) return;
-    const buffers = messages.map((message) => Buffer.from(message));
-    for (const socket of this.subscribers) socket.sendMessages(buffers);
+    const frames = Buffer.concat(messages.map(encodeTextFrame));
+    for (const socket of this.subscribers) socket.writeFrames(frames);
   }
 
   close(): void {

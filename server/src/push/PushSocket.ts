@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { SECOND_MS } from '../durations.js';
 import type { ServerContext } from '../ServerContext.js';
@@ -26,6 +27,7 @@ export class PushSocket {
 
   constructor(
     private readonly webSocket: WebSocket,
+    private readonly stream: Duplex,
     readonly address: string,
     private readonly host: PushSocketHost,
   ) {
@@ -43,9 +45,13 @@ export class PushSocket {
       });
   }
 
-  sendMessages(messages: Buffer[]): void {
-    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTE_COUNT) return this.terminate('slow');
-    for (const message of messages) this.webSocket.send(message, { binary: false });
+  /**
+   * Bypasses ws, which would encode the frames again for every socket. Without compression ws writes each of
+   * its own frames at once and whole, so the two never interleave.
+   */
+  writeFrames(frames: Buffer): void {
+    if (this.stream.writableLength > MAX_BUFFERED_BYTE_COUNT) this.terminate('slow');
+    else if (this.isOpen()) this.stream.write(frames);
   }
 
   /** Pings a silent socket at the protocol level, which a phone answers even while its timers are paused. */

@@ -1,4 +1,4 @@
-import { eq, lt } from 'drizzle-orm';
+import { inArray, lt } from 'drizzle-orm';
 import { hashToken } from '../crypto/tokens.js';
 import type { QueryRunner } from '../db/database.js';
 import { devices } from '../db/schema.js';
@@ -22,15 +22,26 @@ export async function registerDevice(
     .onConflictDoUpdate({ target: devices.tokenHash, set: { lastSeenAt: new Date() } });
 }
 
-/** Returns whether `token` is registered, and keeps its registration from being pruned. */
-export async function authenticateDevice(database: QueryRunner, token: string): Promise<boolean> {
-  const hasToken = eq(devices.tokenHash, hashToken(token));
-  const [device] = await database.select({ lastSeenAt: devices.lastSeenAt }).from(devices).where(hasToken);
-  if (device === undefined) return false;
-  if (Date.now() - device.lastSeenAt.getTime() > LAST_SEEN_RESOLUTION_MS) {
-    await database.update(devices).set({ lastSeenAt: new Date() }).where(hasToken);
+/** Returns for each token whether it is registered, and keeps those registrations from being pruned. */
+export async function authenticateDevices(
+  database: QueryRunner,
+  tokens: readonly string[],
+): Promise<boolean[]> {
+  const tokenHashes = tokens.map(hashToken);
+  const rows = await database.select().from(devices).where(inArray(devices.tokenHash, tokenHashes));
+
+  const outdatedHashes = rows
+    .filter(({ lastSeenAt }) => Date.now() - lastSeenAt.getTime() > LAST_SEEN_RESOLUTION_MS)
+    .map(({ tokenHash }) => tokenHash);
+  if (outdatedHashes.length > 0) {
+    await database
+      .update(devices)
+      .set({ lastSeenAt: new Date() })
+      .where(inArray(devices.tokenHash, outdatedHashes));
   }
-  return true;
+
+  const registeredHashes = new Set(rows.map(({ tokenHash }) => tokenHash));
+  return tokenHashes.map((tokenHash) => registeredHashes.has(tokenHash));
 }
 
 export async function deleteStaleDevices(database: QueryRunner): Promise<number> {

@@ -36,3 +36,17 @@ export function createAlertMessage(alertJson: string): string {
 export function createIssuerKeyMessage(issuerKey: IssuerKey): string {
   return JSON.stringify({ type: 'issuerKey', issuerKey });
 }
+
+const FINAL_TEXT_FRAME = 0x81;
+const EXTENDED_LENGTH_MARKER = 126;
+
+/** An unmasked WebSocket text frame (RFC 6455, section 5.2). Throws a RangeError from 64 KiB. */
+export function encodeTextFrame(text: string): Buffer {
+  const payload = Buffer.from(text);
+  if (payload.length < EXTENDED_LENGTH_MARKER) {
+    return Buffer.concat([Buffer.of(FINAL_TEXT_FRAME, payload.length), payload]);
+  }
+  const header = Buffer.of(FINAL_TEXT_FRAME, EXTENDED_LENGTH_MARKER, 0, 0);
+  header.writeUInt16BE(payload.length, 2);
+  return Buffer.concat([header, payload]);
+}
