@@ -33,6 +33,6 @@ test('with problems', async ({ openPhone }) => {
 
 test('iPhone', async ({ openPhone }) => {
   const phone = await openPhone({ platform: 'ios' });
-  await openReadinessCheck(phone, 'Ready for alerts');
+  await openReadinessCheck(phone, 'Ready, with limits');
   await phone.captureScreenshot('readiness-iphone', { isFullHeight: true });
 });

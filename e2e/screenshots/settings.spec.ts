@@ -1,4 +1,5 @@
-import { expect, test } from '../harness';
+import { createDraft, sendDraft } from '../acceptance/actions';
+import { expect, SAMPLE_ALERTS, test } from '../harness';
 
 test('recipient', async ({ openPhone }) => {
   const phone = await openPhone({ restrictions: { isDoNotDisturbBlocking: true } });
@@ -17,6 +18,17 @@ test('signed-in issuer', async ({ openPhone }) => {
   await phone.getButton('Sign out').click();
   await expect(phone.getText('Sign out?')).toBeVisible();
   await phone.captureScreenshot('settings-sign-out');
+});
+
+test('issuer whose sign-in has expired', async ({ openPhone, stubApi }) => {
+  await stubApi('POST /alerts', { status: 401, json: { message: 'Sign in again.' } });
+  const phone = await openPhone({ isSignedIn: true, draft: createDraft(SAMPLE_ALERTS.fog) });
+  await sendDraft(phone);
+  await phone.getButton(/^Back$/).click();
+  await phone.openTab('Settings');
+  await expect(phone.getButton(/^Sign in again, /)).toBeVisible();
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await phone.captureScreenshot('settings-sign-in-again', { isFullHeight: true });
 });
 
 test('live location only while open', async ({ openPhone }) => {

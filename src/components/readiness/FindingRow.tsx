@@ -1,43 +1,45 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useServices } from '../../bootstrap/ServicesProvider';
 import { colors } from '../../design-system';
 import type { Finding } from '../../lib/readiness/findings';
 import { useAppStore, useTime } from '../../store/hooks';
 import { formatTimeAgo } from '../time/formatTime';
-import { ButtonRow, Icon, Row } from '../ui';
+import { ButtonRow, Icon, Row, Text } from '../ui';
 import { FINDING_DESCRIPTIONS } from './findingDescriptions';
 import { FixButton } from './FixButton';
 
-const STATUS_COLORS: Record<Finding['status'], string> = {
-  failed: colors.warning,
-  note: colors.textSecondary,
-  passed: colors.accent,
-};
-
 export function FindingRow({ finding: { id, status, fixes } }: { finding: Finding }): ReactElement {
-  const { icon, title, detail } = FINDING_DESCRIPTIONS[id];
+  const { icon, title, detail, iosDirections } = FINDING_DESCRIPTIONS[id];
+  const { platform } = useServices().appInfo;
   const lastContactAtMs = useAppStore((state) => state.connectivity.lastContactAtMs);
-  const subtitle = useTime((nowMs) =>
-    id === 'feedUnreachable' && lastContactAtMs !== null
-      ? `${detail} The last contact was ${formatTimeAgo(lastContactAtMs, nowMs)}.`
-      : detail,
+  const lastContactText = useTime(
+    (nowMs) =>
+      id === 'feedUnreachable' &&
+      lastContactAtMs !== null &&
+      `The last contact was ${formatTimeAgo(lastContactAtMs, nowMs)}.`,
   );
+
+  if (status === 'passed') {
+    return (
+      <Row
+        icon={icon}
+        title={title}
+        subtitle={detail}
+        trailing={<Icon icon={Check} color={colors.accent} />}
+      />
+    );
+  }
+  const failureColor = status === 'failed' ? colors.warning : undefined;
   return (
-    <Row
-      icon={icon}
-      iconColor={STATUS_COLORS[status]}
-      title={title}
-      subtitle={subtitle}
-      trailing={status === 'passed' && <Icon icon={Check} color={colors.accent} />}
-    >
+    <Row icon={icon} iconColor={failureColor ?? colors.textSecondary} title={title}>
+      <Text variant="control" weight="regular" color={colors.textBody}>
+        {[detail, lastContactText, platform === 'ios' && iosDirections].filter(Boolean).join(' ')}
+      </Text>
       {fixes.length > 0 && (
         <ButtonRow>
           {fixes.map((fix, index) => (
-            <FixButton
-              key={fix.type}
-              fix={fix}
-              color={status === 'failed' && index === 0 ? colors.warning : undefined}
-            />
+            <FixButton key={fix.type} fix={fix} color={index === 0 ? failureColor : undefined} />
           ))}
         </ButtonRow>
       )}

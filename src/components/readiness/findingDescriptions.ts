@@ -20,7 +20,15 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { FindingId } from '../../lib/readiness/findings';
 
-export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: string; detail: string }> = {
+interface FindingDescription {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  /** Directions for a setting that iOS does not let an app open. */
+  iosDirections?: string;
+}
+
+export const FINDING_DESCRIPTIONS: Record<FindingId, FindingDescription> = {
   notificationsOn: {
     icon: BellRing,
     title: 'Notifications are on',
@@ -44,8 +52,8 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
 
   doNotDisturbBypassed: {
     icon: Moon,
-    title: 'Do Not Disturb is no obstacle',
-    detail: 'Critical alerts are allowed through it.',
+    title: 'Sounds in Do Not Disturb',
+    detail: 'Critical alerts are let through.',
   },
   doNotDisturbBlocking: {
     icon: Moon,
@@ -84,7 +92,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
   batteryUnrestricted: {
     icon: BatteryFull,
     title: 'No battery limits',
-    detail: 'Battery optimization is off for Beaconline.',
+    detail: 'Battery optimization is turned off.',
   },
   batteryOptimized: {
     icon: BatteryWarning,
@@ -106,6 +114,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
   bluetoothOff: {
     icon: BluetoothOff,
     title: 'Bluetooth is off',
+    iosDirections: 'The switch is in Settings, under Bluetooth.',
     detail: 'If the internet goes down, no alert can reach you.',
   },
   bluetoothUnsupported: {
@@ -117,7 +126,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
   feedCurrent: {
     icon: Globe,
     title: 'Alerts are up to date',
-    detail: 'This phone is in contact with the server.',
+    detail: 'The server is within reach.',
   },
   feedConnecting: { icon: Globe, title: 'Connecting', detail: 'Beaconline is checking for new alerts.' },
   feedUnreachable: {
@@ -134,7 +143,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
   homeAreaSet: {
     icon: House,
     title: 'Home area is set',
-    detail: 'You are warned about it wherever you are.',
+    detail: 'It counts even when you are away.',
   },
   homeAreaMissing: {
     icon: House,
@@ -164,6 +173,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, { icon: LucideIcon; title: 
       'With Beaconline closed, alerts follow the place where you last opened it. Allow location all the time to be warned wherever you go.',
   },
   locationServicesOff: {
+    iosDirections: 'The switch is in Settings, under Privacy & Security.',
     icon: MapPinOff,
     title: "Your phone's location is off",
     detail: 'Away from home, you may miss alerts for where you are.',

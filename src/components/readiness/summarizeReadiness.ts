@@ -4,32 +4,26 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { colors } from '../../design-system';
 import type { Finding } from '../../lib/readiness/findings';
 import { formatCount } from '../formatCount';
-import { FINDING_DESCRIPTIONS } from './findingDescriptions';
 
 interface ReadinessSummary {
   icon: LucideIcon;
   color: string;
   title: string;
-  /** The title of the most harmful failure, or the number of results. */
-  subtitle: string;
 }
 
 export function summarizeReadiness(findings: Finding[]): ReadinessSummary {
-  const failures = findings.filter(({ status }) => status === 'failed');
-  if (failures[0]) {
+  const failureCount = findings.filter(({ status }) => status === 'failed').length;
+  if (failureCount > 0) {
     return {
       icon: TriangleAlert,
       color: colors.warning,
-      title: `${formatCount(failures.length, 'thing')} could stop an alert`,
-      subtitle: FINDING_DESCRIPTIONS[failures[0].id].title,
+      title: `${formatCount(failureCount, 'thing')} could stop an alert`,
     };
   }
-  const noteCount = findings.filter(({ status }) => status === 'note').length;
-  const passedText = `${formatCount(findings.length - noteCount, 'check')} passed`;
+  const hasLimits = findings.some(({ status }) => status === 'note');
   return {
     icon: ShieldCheck,
     color: colors.accent,
-    title: 'Ready for alerts',
-    subtitle: noteCount === 0 ? passedText : `${passedText} · ${formatCount(noteCount, 'thing')} to know`,
+    title: hasLimits ? 'Ready, with limits' : 'Ready for alerts',
   };
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { View } from 'react-native';
 import { renderApp } from '../../../test/ui/renderApp';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 import { DATA_CREDITS } from '../../lib/geo/dataCredits';
@@ -51,7 +52,7 @@ it.each([
   ['ios', 'To Apple Maps'],
   ['android', 'To Google Maps'],
 ] as const)('discloses the tile provider of %s', async (platform, expectedTitle) => {
-  await renderAbout({ platform, beforeRender: ({ services }) => (services.views.TileMap = () => null) });
+  await renderAbout({ platform, beforeRender: ({ services }) => (services.views.TileMap = View) });
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });

@@ -26,16 +26,6 @@ export const NO_FILTERS: FilterValues = {
   dateRange: ANY_DATE,
 };
 
-const CATEGORY_OPTIONS = [
-  { value: 'any', label: 'Any category' } as const,
-  ...CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] })),
-];
-
-const SEVERITY_OPTIONS = [
-  { value: 'any', label: 'Any severity' } as const,
-  ...SEVERITIES.map((value) => ({ value, label: SEVERITY_LABELS[value] })),
-];
-
 interface HistoryFiltersProps {
   values: FilterValues;
   onChange(changedValues: Partial<FilterValues>): void;
@@ -59,27 +49,54 @@ export function HistoryFilters({ values, onChange }: HistoryFiltersProps): React
         enterKeyHint="search"
       />
       <View style={styles.chips}>
-        <Select
-          variant="chip"
+        <FilterSelect
           label="Category"
-          options={CATEGORY_OPTIONS}
+          choices={CATEGORIES}
+          choiceLabels={CATEGORY_LABELS}
           value={values.category}
-          displayText={values.category === 'any' ? 'Category' : undefined}
-          isActive={values.category !== 'any'}
           onChange={(category) => onChange({ category })}
         />
-        <Select
-          variant="chip"
+        <FilterSelect
           label="Severity"
-          options={SEVERITY_OPTIONS}
+          choices={SEVERITIES}
+          choiceLabels={SEVERITY_LABELS}
           value={values.severity}
-          displayText={values.severity === 'any' ? 'Severity' : undefined}
-          isActive={values.severity !== 'any'}
           onChange={(severity) => onChange({ severity })}
         />
         <DateRangeFilter range={values.dateRange} onChange={(dateRange) => onChange({ dateRange })} />
       </View>
     </View>
+  );
+}
+
+interface FilterSelectProps<Choice extends string> {
+  label: string;
+  choices: readonly Choice[];
+  choiceLabels: Record<Choice, string>;
+  value: Choice | 'any';
+  onChange(value: Choice | 'any'): void;
+}
+
+function FilterSelect<Choice extends string>({
+  label,
+  choices,
+  choiceLabels,
+  value,
+  onChange,
+}: FilterSelectProps<Choice>): ReactElement {
+  return (
+    <Select<Choice | 'any'>
+      variant="chip"
+      label={label}
+      options={[
+        { value: 'any', label: `Any ${label.toLowerCase()}` },
+        ...choices.map((choice) => ({ value: choice, label: choiceLabels[choice] })),
+      ]}
+      value={value}
+      displayText={value === 'any' ? label : undefined}
+      isActive={value !== 'any'}
+      onChange={onChange}
+    />
   );
 }
 

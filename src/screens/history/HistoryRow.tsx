@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
@@ -34,6 +34,8 @@ export const HistoryRow = memo(function HistoryRow({
   const navigation = useNavigation();
   const { alertStore, history } = useServices();
   const { id: alertId, title } = received.alert;
+  // A swiped row that leaves the list never reports that it has closed.
+  useEffect(() => (isSwiped ? () => onSwipeClose(alertId) : undefined), [alertId, isSwiped, onSwipeClose]);
 
   function openAlert(): void {
     // Releasing a pointer at the end of a drag also counts as a press.

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { startOfDay, subDays } from 'date-fns';
 import { Platform } from 'react-native';
+import { HOME } from '../../../test/homeSettings';
 import {
   createSignedAlert,
   createSignedCancellation,
@@ -15,13 +16,6 @@ import type { Alert } from '../../lib/alerts/alert';
 import { MAX_STORED_ALERT_COUNT } from '../../lib/alerts/AlertHistory';
 import { DAY_MS, MINUTE_MS } from '../../lib/system/durations';
 import * as rowContentModule from './HistoryRowContent';
-
-// Metro bundles the source. Jest resolves the compiled file, whose gesture callbacks do not become worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
-const HOME = { homeLat: SAN_FRANCISCO.lat, homeLon: SAN_FRANCISCO.lon, homeLabel: 'San Francisco 94110' };
 
 const FLOOD = createSignedAlert({ title: 'Flood', category: 'weather', severity: 'high' });
 const CAFE_FIRE = createSignedAlert({ title: 'Café fire', category: 'fire', severity: 'high' });
@@ -242,6 +236,16 @@ describe('deleting', () => {
     await app.press(/ alert: Flood,/);
 
     expect(screen.queryByText(FLOOD.body)).toBeNull();
+  });
+
+  it('closes a swiped row that a search hides', async () => {
+    const app = await renderHistory();
+    await startSwipe(app, FLOOD);
+
+    await typeSearch(app, 'fire');
+    await typeSearch(app, '');
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
 
   it('deletes without a swipe', async () => {

@@ -114,5 +114,11 @@ export function HistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    columnGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
 });

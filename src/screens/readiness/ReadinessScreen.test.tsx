@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { SAN_FRANCISCO } from '../../../test/signedFixtures';
+import { HOME } from '../../../test/homeSettings';
 import { renderApp } from '../../../test/ui/renderApp';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 import { HOUR_MS } from '../../lib/system/durations';
 import type { SystemRestrictions } from '../../lib/system/SystemSettings';
 
-const HOME = { homeLat: SAN_FRANCISCO.lat, homeLon: SAN_FRANCISCO.lon, homeLabel: 'San Francisco 94110' };
-
 async function renderReadiness(options: RenderAppOptions = {}): Promise<TestApp> {
   const app = await renderApp({ ...options, settings: { ...HOME, ...options.settings } });
   await app.openTab('Settings');
-  await app.press(/^Ready for alerts|could stop an alert/);
+  await app.press(/^Ready|could stop an alert/);
   return app;
 }
 
@@ -21,11 +19,13 @@ function renderRestricted(restriction: keyof SystemRestrictions): Promise<TestAp
   });
 }
 
-it('says that a phone without problems is ready', async () => {
-  await renderReadiness();
+it.each([
+  ['android', 'Ready for alerts'],
+  ['ios', 'Ready, with limits'],
+] as const)('on %s says "%s" when nothing fails', async (platform, expectedTitle) => {
+  await renderReadiness({ platform });
 
-  expect(screen.getByRole('heading', { name: 'Ready for alerts' })).toBeOnTheScreen();
-  expect(screen.queryByText('Needs attention')).toBeNull();
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
 it('counts the problems', async () => {
@@ -54,7 +54,7 @@ describe('fixes', () => {
 
     await app.press(buttonName);
 
-    expect(screen.getByRole('heading', { name: 'Ready for alerts' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Ready/ })).toBeOnTheScreen();
   });
 
   it('opens the system settings for a denied permission', async () => {
@@ -85,7 +85,7 @@ describe('fixes', () => {
 
     await runAndSettle(() => device.appStateMonitor.setValue(true));
 
-    expect(screen.getByRole('heading', { name: 'Ready for alerts' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Ready/ })).toBeOnTheScreen();
   });
 
   it('opens the Bluetooth settings when the radio is off', async () => {
@@ -95,6 +95,14 @@ describe('fixes', () => {
     await app.press('Turn on Bluetooth');
 
     expect(app.device.systemSettings.openedPages).toEqual(['bluetooth']);
+  });
+
+  it('tells an iPhone user where the Bluetooth switch is', async () => {
+    const app = await renderReadiness({ platform: 'ios' });
+
+    await app.runAndSettle(() => app.device.transport.setBluetoothState('off'));
+
+    expect(screen.getByText(/The switch is in Settings, under Bluetooth\.$/)).toBeOnTheScreen();
   });
 
   it('opens Home area when none is set', async () => {
@@ -110,7 +118,7 @@ describe('fixes', () => {
 
     await app.press('Go without it');
 
-    expect(screen.getByRole('heading', { name: 'Ready for alerts' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Ready/ })).toBeOnTheScreen();
   });
 });
 

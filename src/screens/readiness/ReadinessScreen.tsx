@@ -17,10 +17,11 @@ export function ReadinessScreen(): ReactElement {
   useEffect(() => void deviceAccess.refresh(), [deviceAccess]);
 
   const findings = useReadiness();
-  const { icon, color, title, subtitle } = summarizeReadiness(findings);
+  const { icon, color, title } = summarizeReadiness(findings);
   const listFindings = (status: Finding['status']): Finding[] =>
     findings.filter((finding) => finding.status === status);
   const failures = listFindings('failed');
+  const passes = listFindings('passed');
 
   return (
     <Screen header={<CompactHeader title="Readiness check" />} glowColor={color}>
@@ -31,14 +32,14 @@ export function ReadinessScreen(): ReactElement {
             {title}
           </Text>
           <Text color={colors.textSecondary} align="center">
-            {failures.length > 0 ? 'Fix this before you need it.' : subtitle}
+            {`${passes.length} of ${passes.length + failures.length} checks passed`}
           </Text>
         </View>
       </View>
       <FindingSection label="Needs attention" findings={failures} color={colors.warning} />
       <FindingSection label="Good to know" findings={listFindings('note')} />
       <TestAlarmCard />
-      <FindingSection label="Working" findings={listFindings('passed')} />
+      <FindingSection label="Working" findings={passes} />
     </Screen>
   );
 }

@@ -12,8 +12,8 @@ const BATTERY_OPTIONS = [
 ] as const;
 
 const BATTERY_DESCRIPTIONS: Record<Settings['batteryMode'], string> = {
-  balanced: 'In the background, looks for phones nearby every 30 seconds',
-  saver: 'In the background, looks every 2 minutes, so alerts can take longer',
+  balanced: 'Looks for phones nearby every 30 seconds while in the background',
+  saver: 'Looks every 2 minutes while in the background, so alerts can take longer',
 };
 
 // A suspended iOS app cannot keep a scan schedule.

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_ACCOUNT } from '../../../test/engine/FakeServer';
-import { DEFAULT_ISSUER, SAN_FRANCISCO } from '../../../test/signedFixtures';
+import { HOME } from '../../../test/homeSettings';
+import { DEFAULT_ISSUER } from '../../../test/signedFixtures';
 import { revokeOwnKey, sendAlert } from '../../../test/ui/issuerActions';
 import { renderApp } from '../../../test/ui/renderApp';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 
-const HOME = { homeLat: SAN_FRANCISCO.lat, homeLon: SAN_FRANCISCO.lon, homeLabel: 'San Francisco 94110' };
 const LIVE_LOCATION = /^Use live location/;
 
 async function renderSettings(options?: RenderAppOptions): Promise<TestApp> {

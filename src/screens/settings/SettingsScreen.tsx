@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { FINDING_DESCRIPTIONS } from '../../components/readiness/findingDescriptions';
 import { summarizeReadiness } from '../../components/readiness/summarizeReadiness';
 import { useReadiness } from '../../components/readiness/useReadiness';
 import { LargeHeader, NavigationRow, RowGroup, Screen, Section } from '../../components/ui';
@@ -15,11 +16,19 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const findings = useReadiness();
   const { color, ...summary } = summarizeReadiness(findings);
+  const worstFailure = findings.find(({ status }) => status === 'failed');
   return (
     <Screen>
       <LargeHeader title="Settings" />
       <RowGroup color={color}>
-        <NavigationRow {...summary} iconColor={color} onPress={() => navigation.navigate('Readiness')} />
+        <NavigationRow
+          {...summary}
+          subtitle={
+            worstFailure ? FINDING_DESCRIPTIONS[worstFailure.id].title : 'Readiness check and test alarm'
+          }
+          iconColor={color}
+          onPress={() => navigation.navigate('Readiness')}
+        />
       </RowGroup>
       <LocationSection findings={findings} />
       <AlertsSection />
