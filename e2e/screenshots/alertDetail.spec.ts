@@ -41,7 +41,7 @@ test('each state of a received alert', async ({ openPhone }) => {
   for (const [stateName, { title }] of Object.entries(STATES)) {
     await phone.page.getByRole('textbox', { name: 'Search titles' }).fill(title);
     await phone.getButton(title).click();
-    await expect(phone.getText('Offline map')).toBeVisible();
+    await expect(phone.getText('Offline map').first()).toBeVisible();
     await phone.captureScreenshot(`alert-detail-${stateName}`, { isFullHeight: stateName === 'longest' });
     await phone.getButton('Back').click();
   }
@@ -61,7 +61,7 @@ test('no longer stored', async ({ openPhone }) => {
 test('own alert', async ({ openPhone }) => {
   const phone = await openPhone({ isSignedIn: true, alerts: [{ ...SAMPLE_ALERTS.tsunami, isOwn: true }] });
   await phone.getButton(SAMPLE_ALERTS.tsunami.title).click();
-  await expect(phone.getButton('Cancel alert')).toBeVisible();
+  await expect(phone.getText('San Francisco · 9 km radius')).toBeVisible();
   await phone.captureScreenshot('alert-detail-own');
 
   await phone.getButton('Cancel alert').click();

@@ -31,4 +31,10 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Headings scale less than small text, as the system fonts do, so that a word still fits on one line. */
-export const maxFontScales = { heading: 1.4, text: 2, tabLabel: 1.25 } as const;
+export const maxFontScales = {
+  heading: 1.4,
+  headline: 1.7,
+  text: 2,
+  tabLabel: 1.25,
+  inlineIcon: 1.5,
+} as const;

@@ -21,7 +21,9 @@ export function performMapGesture(
 }
 
 export function typeText({ runAndSettle }: TestApp, label: string, text: string): Promise<void> {
-  return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  // The tab that shows a field can have the same label as the field.
+  const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
+  return runAndSettle(() => fireEvent.changeText(field!, text));
 }
 
 /** The texts that the offline map draws. */

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, colors, radii, severityColors, spacing } from '../../design-system';
 import type { Alert } from '../../lib/alerts/alert';
 import type { DeliveryRoute } from '../../lib/alerts/ReceivedAlert';
@@ -10,6 +10,8 @@ import { SeverityPill } from './SeverityPill';
 import { SourceBadge } from './SourceBadge';
 import { StatePill } from './StatePill';
 
+/** The route and time move below the pill when less than this width remains. */
+const MIN_DELIVERY_WIDTH = 120;
 const CRITICAL_BODY_LINE_COUNT = 4;
 const CRITICAL_GRADIENT = [
   applyOpacity(severityColors.critical, 0.2),
@@ -39,6 +41,7 @@ export function AlertCard({
   isUnread = false,
   isExpanded = false,
 }: AlertCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isCritical = isVerified && alert.severity === 'critical';
   const color = isVerified ? severityColors[alert.severity] : colors.textSecondary;
   return (
@@ -62,10 +65,10 @@ export function AlertCard({
       )}
       <PillRow>
         {isVerified ? <SeverityPill severity={alert.severity} /> : <StatePill state="unverified" />}
-        <SourceBadge via={via} hops={hops} />
-        <Text variant="caption" style={styles.time}>
-          {timeLabel}
-        </Text>
+        <View style={[styles.delivery, { flexBasis: MIN_DELIVERY_WIDTH * fontScale }]}>
+          <SourceBadge via={via} hops={hops} />
+          <Text variant="caption">{timeLabel}</Text>
+        </View>
       </PillRow>
     </Card>
   );
@@ -87,5 +90,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textPrimary,
     borderRadius: radii.full,
   },
-  time: { marginLeft: 'auto' },
+  delivery: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

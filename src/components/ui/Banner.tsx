@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, getTintStyle, radii, sizes, spacing } from '../../design-system';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+/** The action moves below the text when less than this width would remain. */
+const MIN_TEXT_WIDTH = 150;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -26,6 +29,7 @@ export function Banner({
   action,
   isAnnounced = false,
 }: BannerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const spokenText = [title, message].filter(Boolean).join('. ');
   useAnnouncement(isAnnounced ? spokenText : undefined);
 
@@ -34,7 +38,7 @@ export function Banner({
     <>
       <Icon icon={icon} color={color} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title !== undefined && (
             <Text variant="control" weight="semibold">
               {title}
@@ -70,8 +74,6 @@ export function Banner({
   );
 }
 
-const MIN_TEXT_WIDTH = 150;
-
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
@@ -90,5 +92,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, gap: spacing.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 });

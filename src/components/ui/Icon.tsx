@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors, iconSizes } from '../../design-system';
+import { PixelRatio, View } from 'react-native';
+import { colors, iconSizes, maxFontScales } from '../../design-system';
 
 interface IconProps {
   icon: LucideIcon;
@@ -11,9 +11,12 @@ interface IconProps {
 
 /** A decorative icon. The surrounding control supplies the accessible name. */
 export function Icon({ icon: Glyph, color = colors.textSecondary, size = 'md' }: IconProps): ReactElement {
+  // The small sizes stand beside text and grow with it.
+  const isInline = size === 'xs' || size === 'sm';
+  const scale = isInline ? Math.min(PixelRatio.getFontScale(), maxFontScales.inlineIcon) : 1;
   return (
     <View aria-hidden>
-      <Glyph color={color} size={iconSizes[size]} />
+      <Glyph color={color} size={iconSizes[size] * scale} />
     </View>
   );
 }

@@ -52,8 +52,9 @@ export function Slider({
           onPress={() => selectValue(previousValue)}
         />
         <NativeSlider
-          aria-label={label}
-          aria-valuetext={formatValue(value)}
+          // Only core components translate the aria-* props for the OS.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: formatValue(value) }}
           minimumValue={0}
           maximumValue={steps.length - 1}
           step={1}

@@ -18,6 +18,12 @@ const DEFAULT_COLORS: Record<TextVariant, string> = {
   mono: colors.textSecondary,
 };
 
+const HEADING_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: maxFontScales.heading,
+  title: maxFontScales.heading,
+  headline: maxFontScales.headline,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: string;
@@ -26,10 +32,9 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactElement {
-  const isHeading = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.text}
+      maxFontSizeMultiplier={HEADING_MAX_SCALES[variant] ?? maxFontScales.text}
       style={[
         typography[variant],
         // Shrinking lets text wrap inside a row.

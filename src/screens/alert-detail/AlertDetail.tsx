@@ -28,6 +28,7 @@ export function AlertDetail({ receivedAlert }: { receivedAlert: ReceivedAlert })
   const isVerified = verification === 'verified';
   const isInForce = isAlertInForce(receivedAlert);
   const color = getAlertColor(alert.severity, receivedAlert);
+  const textColor = isInForce ? undefined : colors.textSecondary;
 
   const readAloudButton = (
     <Button
@@ -54,10 +55,10 @@ export function AlertDetail({ receivedAlert }: { receivedAlert: ReceivedAlert })
           <SeverityPill severity={alert.severity} isMuted={!isInForce} />
           <Pill label={CATEGORY_LABELS[alert.category]} icon={CATEGORY_ICONS[alert.category]} />
         </PillRow>
-        <Text variant="title" role="heading" color={isVerified ? undefined : colors.textSecondary}>
+        <Text variant="title" role="heading" color={textColor}>
           {alert.title}
         </Text>
-        <Text variant="reading" selectable={isVerified} color={isVerified ? undefined : colors.textSecondary}>
+        <Text variant="reading" selectable={isVerified} color={textColor}>
           {alert.body}
         </Text>
         <PillRow>

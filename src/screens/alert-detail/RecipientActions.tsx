@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { isAlertInForce } from '../../components/alert/alertAppearance';
-import { useAreaName } from '../../components/map/useAreaName';
+import { useAreaLabel } from '../../components/alert/useAreaLabel';
 import { Button, ButtonRow, showErrorToast } from '../../components/ui';
 import { playHaptic } from '../../design-system';
 import { getAlertArea } from '../../lib/alerts/alert';
@@ -15,10 +15,10 @@ import { buildSharedText } from './alertText';
 export function RecipientActions({ receivedAlert }: { receivedAlert: ReceivedAlert }): ReactElement {
   const { alert, read, verification } = receivedAlert;
   const { history, serverClock } = useServices();
-  const areaName = useAreaName(getAlertArea(alert));
+  const areaLabel = useAreaLabel(getAlertArea(alert));
 
   function shareAlert(): void {
-    const message = buildSharedText(receivedAlert, areaName, serverClock.getTimeMs());
+    const message = buildSharedText(receivedAlert, areaLabel, serverClock.getTimeMs());
     Share.share({ message }).catch(() => showErrorToast("Couldn't open sharing on this phone."));
   }
 

@@ -1,7 +1,6 @@
 import { CATEGORY_LABELS, SEVERITY_LABELS } from '../../components/alert/alertAppearance';
 import { formatClockTime, formatDate } from '../../components/time/formatTime';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
-import { formatRadius } from '../../lib/geo/formatGeography';
 
 /** Text that leaves the screen has no banner, so it opens with whether the alert is in force. */
 function describeAlertKind({ alert, state, verification }: ReceivedAlert): string {
@@ -23,7 +22,7 @@ export function buildSpokenText(receivedAlert: ReceivedAlert): string {
   return `${describeAlertKind(receivedAlert)}. ${title}.\n${body}\n${sender}`;
 }
 
-export function buildSharedText(receivedAlert: ReceivedAlert, areaName: string, nowMs: number): string {
+export function buildSharedText(receivedAlert: ReceivedAlert, areaLabel: string, nowMs: number): string {
   const { alert, expiresAtMs, state } = receivedAlert;
   // "Today" would be wrong when the message is read on a later day.
   const formatDateAndTime = (timeMs: number): string =>
@@ -33,7 +32,7 @@ export function buildSharedText(receivedAlert: ReceivedAlert, areaName: string, 
     '',
     alert.body,
     '',
-    `Area: ${areaName}, ${formatRadius(alert.radiusKm)} radius`,
+    `Area: ${areaLabel}`,
     `Issued: ${formatDateAndTime(Date.parse(alert.issuedAt))}`,
     ...(state === 'active' ? [`Expires: ${formatDateAndTime(expiresAtMs)}`] : []),
     `From ${alert.issuerName}, via Beaconline`,

@@ -18,6 +18,8 @@ export function useReadAloud(text: string): { isSpeaking: boolean; toggleSpeech(
       }
     };
     Speech.speak(text, {
+      // The app's default audio session on iOS is muted by the silent switch.
+      useApplicationAudioSession: false,
       onDone: finishSpeech,
       onStopped: finishSpeech,
       onError: () => {

@@ -3,7 +3,9 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Radar from 'lucide-react-native/icons/radar';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Waypoints from 'lucide-react-native/icons/waypoints';
+import { useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
+import { useServices } from '../../bootstrap/ServicesProvider';
 import { formatTimestamp } from '../../components/time/formatTime';
 import { EmptyState } from '../../components/ui';
 import { colors } from '../../design-system';
@@ -15,6 +17,11 @@ const NO_ALERTS_TITLE = 'No active alerts in your area.';
 export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boolean }): ReactElement {
   const { isConnecting, lastContactAtMs, mode } = useAppStore((state) => state.connectivity);
   const isMeshOff = useAppStore((state) => state.meshStatus.state === 'unavailable');
+  const { onlineSync } = useServices();
+  const isCaughtUp = useSyncExternalStore(
+    (listener) => onlineSync.isCaughtUp.onChange(listener),
+    () => onlineSync.isCaughtUp.getValue(),
+  );
   const lastCheck = useTime((nowMs) =>
     lastContactAtMs === null
       ? 'Not checked online yet.'
@@ -31,7 +38,7 @@ export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boo
       />
     );
   }
-  if (mode === 'online') {
+  if (mode === 'online' && isCaughtUp) {
     const message = isMeshOff
       ? 'You will be warned here while you are online.'
       : 'You will be warned here, online or through phones nearby.';
@@ -41,7 +48,7 @@ export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boo
     const message = `${lastCheck} Phones nearby will pass on any alert they get.`;
     return <EmptyState icon={Waypoints} color={colors.mesh} title={NO_ALERTS_TITLE} message={message} />;
   }
-  if (isConnecting) {
+  if (isConnecting || mode === 'online') {
     return <EmptyState icon={Radar} color={colors.textSecondary} title="Checking for alerts…" />;
   }
   const remedy = isMeshOff ? 'you are back online' : 'you are online or near another phone';

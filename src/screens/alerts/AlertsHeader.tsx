@@ -22,45 +22,44 @@ interface AlertsHeaderProps {
 export function AlertsHeader({ isRefreshing, onRefresh }: AlertsHeaderProps): ReactElement {
   const navigation = useNavigation();
   const watchedArea = useAppStore(describeWatchedArea);
+  const refreshButton = (
+    <IconButton
+      icon={RotateCw}
+      label="Check for new alerts"
+      color={colors.textSecondary}
+      disabled={isRefreshing}
+      onPress={onRefresh}
+    />
+  );
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <LargeHeader title="Alerts" />
-        <PressableScale
-          aria-label={`Change home area, ${watchedArea}`}
-          onPress={() => navigation.navigate('HomeArea')}
-          style={styles.area}
-        >
-          <Icon icon={MapPin} size="xs" />
-          <Text variant="control" weight="regular" color={colors.textSecondary}>
-            {watchedArea}
-          </Text>
-        </PressableScale>
-      </View>
-      <IconButton
-        icon={RotateCw}
-        label="Check for new alerts"
-        color={colors.textSecondary}
-        disabled={isRefreshing}
-        onPress={onRefresh}
-      />
+    <View>
+      <LargeHeader title="Alerts" trailing={refreshButton} />
+      <PressableScale
+        aria-label={`Change home area, ${watchedArea}`}
+        onPress={() => navigation.navigate('HomeArea')}
+        style={styles.area}
+      >
+        <Icon icon={MapPin} size="xs" />
+        <Text variant="control" weight="regular" color={colors.textSecondary}>
+          {watchedArea}
+        </Text>
+      </PressableScale>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row' },
-  titles: { flex: 1, alignItems: 'flex-start' },
-  // The touch target extends upward over the title.
+  // The negative margins extend the touch target into the space around the line.
   area: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'flex-start',
     gap: spacing.xs,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.xl,
-    paddingTop: spacing.xl - spacing.xxs,
-    paddingBottom: spacing.xs,
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.sm,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
   },
 });

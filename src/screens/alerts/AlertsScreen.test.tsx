@@ -104,6 +104,16 @@ describe('mode', () => {
     expect(screen.queryByText(NO_ALERTS_TITLE)).toBeNull();
   });
 
+  it('does not claim that there are no alerts while the server answers but the feed fails', async () => {
+    const app = await renderApp({ isOnline: false });
+    app.world.server.stubbedResponses.set('GET /alerts', { status: 500 });
+
+    await app.runAndSettle(() => app.device.networkMonitor.setValue(true));
+
+    expect(screen.getByText('Online')).toBeOnTheScreen();
+    expect(screen.queryByText(NO_ALERTS_TITLE)).toBeNull();
+  });
+
   it('gives the time of last contact while offline', async () => {
     const app = await renderApp();
 

@@ -56,6 +56,7 @@ export function AlertsScreen(): ReactElement {
         }
         ListEmptyComponent={<AlertsEmptyState hasFilteredAlerts={filteredAlerts.length > 0} />}
         ListFooterComponent={hasUrgentAlert ? <SetupBanners /> : null}
+        ListFooterComponentStyle={styles.footer}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -72,4 +73,5 @@ export function AlertsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm },
 });

@@ -5,12 +5,11 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import House from 'lucide-react-native/icons/house';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { useUserLocations } from '../../components/map/useUserLocations';
 import { Banner } from '../../components/ui';
 import { useOpenSystemSettings } from '../../components/useOpenSystemSettings';
-import { colors, spacing } from '../../design-system';
+import { colors } from '../../design-system';
 import { useAppStore } from '../../store/hooks';
 
 const PERMISSION_BANNERS = {
@@ -54,7 +53,7 @@ export function SetupBanners(): ReactElement {
   );
   const { home, live } = useUserLocations();
   return (
-    <View style={styles.banners}>
+    <>
       {hasStorageFailed && (
         <Banner
           icon={HardDrive}
@@ -86,10 +85,6 @@ export function SetupBanners(): ReactElement {
           action={{ label: 'Set area', onPress: () => navigation.navigate('HomeArea') }}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  banners: { gap: spacing.sm },
-});

@@ -41,7 +41,7 @@ export function FilteredAlertsScreen({ navigation }: RootScreenProps<'FilteredAl
         data={filteredAlerts}
         ListHeaderComponent={
           <Text color={colors.textSecondary} style={styles.introduction}>
-            Active in your area, in categories you turned off. Critical alerts still sound.
+            Active in your area, in categories you turned off.
           </Text>
         }
       />

@@ -80,6 +80,11 @@ export function PermissionStep({
   // After a first refusal, Android still reports the status `undetermined`.
   const isDeclined = !isPending && !isGranted && (status === 'denied' || requestState === 'declined');
 
+  const outcome = isGranted ? (
+    <Banner icon={CircleCheck} color={colors.accent} message={grantedText} />
+  ) : (
+    isDeclined && <Banner icon={TriangleAlert} message={declinedText} isAnnounced />
+  );
   const footer =
     isGranted || isDeclined ? (
       <>
@@ -106,9 +111,7 @@ export function PermissionStep({
 
   return (
     <StepLayout progress={progress} footer={footer}>
-      <StepExplanation {...explanation} />
-      {isGranted && <Banner icon={CircleCheck} color={colors.accent} message={grantedText} />}
-      {isDeclined && <Banner icon={TriangleAlert} message={declinedText} isAnnounced />}
+      <StepExplanation {...explanation} message={outcome || explanation.message} />
       {name === 'notifications' && appInfo.platform === 'ios' && !isDeclined && (
         <Banner
           icon={Info}

@@ -42,7 +42,8 @@ interface StepExplanationProps {
   icon: LucideIcon;
   color: string;
   title: string;
-  message: string;
+  /** An element replaces the explanatory text. */
+  message: string | ReactElement;
 }
 
 export function StepExplanation({ icon, color, title, message }: StepExplanationProps): ReactElement {
@@ -53,9 +54,13 @@ export function StepExplanation({ icon, color, title, message }: StepExplanation
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
-        <Text variant="reading" color={colors.textSecondary} align="center">
-          {message}
-        </Text>
+        {typeof message === 'string' ? (
+          <Text variant="reading" color={colors.textSecondary} align="center">
+            {message}
+          </Text>
+        ) : (
+          message
+        )}
       </View>
     </View>
   );
