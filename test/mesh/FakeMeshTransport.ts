@@ -67,10 +67,12 @@ export class FakeMeshTransport extends BaseMeshTransport implements MeshTranspor
     if (peerId !== undefined) this.medium.dropPeer(peerId);
   }
 
-  // Every peer in range is linked, so there is nothing to advertise or to scan for.
+  // Every peer in range is linked, so there is nothing to advertise, scan for or evict.
   setInventoryDigest(): void {}
 
   requestScan(): void {}
+
+  markLinkProductive(): void {}
 
   setBluetoothState(bluetoothState: BleState): void {
     this.bluetoothState = bluetoothState;

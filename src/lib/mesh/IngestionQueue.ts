@@ -1,8 +1,8 @@
 import type { Clock } from '../system/Clock';
+import { Timer } from '../system/Timer';
 import { MAX_QUEUED_ITEMS_PER_LINK, MAX_VERIFICATIONS_PER_SECOND } from './constants';
 import type { LinkId } from './MeshTransport';
 import { RateLimiter } from './RateLimiter';
-import { Timer } from './Timer';
 
 type IngestionTask = () => Promise<void>;
 

@@ -171,6 +171,7 @@ export class MeshRelay {
       this.requests.removeHashes([hash]);
     }
     if (outcome === 'accepted' && packet.type === 'issuerKey') this.requests.retryDeferredHashes();
+    if (outcome === 'accepted') this.transport.markLinkProductive(link.linkId);
     if (outcome === 'invalid') this.penalizeLink(link);
   }
 
@@ -187,8 +188,12 @@ export class MeshRelay {
     // Recorded before the transfer, so that a repeated request does not start a second one.
     this.recentDeliveries.add(deliveryKey);
     const isDelivered = await this.transport.send(linkId, this.encodeItem(item));
-    if (!isDelivered) this.recentDeliveries.delete(deliveryKey);
-    else if (item.kind === 'alert') this.inventory.recordRelay(item.alert.id);
+    if (!isDelivered) {
+      this.recentDeliveries.delete(deliveryKey);
+      return;
+    }
+    this.transport.markLinkProductive(linkId);
+    if (item.kind === 'alert') this.inventory.recordRelay(item.alert.id);
   }
 
   private encodeItem(item: MeshItem): Uint8Array {

@@ -30,6 +30,8 @@ export interface MeshTransport {
   broadcast(packet: Uint8Array): void;
   /** Resolves with whether the peer acknowledged the whole packet. */
   send(linkId: LinkId, packet: Uint8Array): Promise<boolean>;
+  /** Reports that a verified item has crossed the link, which makes it worth keeping. */
+  markLinkProductive(linkId: LinkId): void;
   /** Closes the link of a peer that broke the protocol. */
   dropLink(linkId: LinkId): void;
   setInventoryDigest(digest: Uint8Array, isRelayEnabled: boolean): void;

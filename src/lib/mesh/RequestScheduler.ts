@@ -1,5 +1,6 @@
 import type { Clock } from '../system/Clock';
 import type { RandomSource } from '../system/RandomSource';
+import { Timer } from '../system/Timer';
 import { calculateBackoffMs } from './backoff';
 import {
   MAX_OFFERED_HASHES_PER_LINK,
@@ -11,7 +12,6 @@ import {
 } from './constants';
 import type { LinkId } from './MeshTransport';
 import type { OfferEntry } from './packetCodec';
-import { Timer } from './Timer';
 
 interface RequestSchedulerOptions {
   clock: Clock;
@@ -21,6 +21,7 @@ interface RequestSchedulerOptions {
 }
 
 interface Offer {
+  hash: string;
   /** Lower is requested sooner. */
   rank: number;
   failureCount: number;
@@ -57,7 +58,7 @@ export class RequestScheduler {
     for (const { hash, priority } of entries) {
       if (source.offers.size >= MAX_OFFERED_HASHES_PER_LINK) break;
       if (source.offers.has(hash) || !this.options.isMissing(hash)) continue;
-      source.offers.set(hash, { rank: 2 * priority + (isNew ? 0 : 1), failureCount: 0, retryAtMs: 0 });
+      source.offers.set(hash, { hash, rank: 2 * priority + (isNew ? 0 : 1), failureCount: 0, retryAtMs: 0 });
     }
     this.dispatchRequests();
   }
@@ -86,7 +87,7 @@ export class RequestScheduler {
     this.requests.delete(hash);
     for (const { offers } of this.sources.values()) {
       const offer = offers.get(hash);
-      if (offer) this.recordFailure(offers, hash, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
+      if (offer) this.recordFailure(offers, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
     }
     this.dispatchRequests();
   }
@@ -129,12 +130,7 @@ export class RequestScheduler {
     const sources = [...this.sources.values()].sort(
       (first, second) => first.failureCount - second.failureCount,
     );
-    for (const source of sources) {
-      const hashes = this.selectHashes(source, nowMs);
-      if (hashes.length === 0) continue;
-      for (const hash of hashes) this.requests.set(hash, { source, deadlineMs: nowMs + REQUEST_TIMEOUT_MS });
-      this.options.sendRequest(source.linkId, hashes);
-    }
+    for (const source of sources) this.fillRequestSlots(source, nowMs);
     this.scheduleNextDispatch(nowMs);
   }
 
@@ -144,11 +140,11 @@ export class RequestScheduler {
       this.requests.delete(hash);
       source.failureCount += 1;
       const offer = source.offers.get(hash);
-      if (offer) this.recordFailure(source.offers, hash, offer, 0);
+      if (offer) this.recordFailure(source.offers, offer, 0);
     }
   }
 
-  private recordFailure(offers: Map<string, Offer>, hash: string, offer: Offer, minDelayMs: number): void {
+  private recordFailure(offers: Map<string, Offer>, offer: Offer, minDelayMs: number): void {
     const { clock, random } = this.options;
     offer.failureCount += 1;
     const backoffMs = calculateBackoffMs(
@@ -157,26 +153,31 @@ export class RequestScheduler {
       random.generateFraction(),
     );
     offer.retryAtMs = clock.getTimeMs() + Math.max(minDelayMs, backoffMs);
-    if (offer.failureCount >= MAX_REQUEST_FAILURES) offers.delete(hash);
+    if (offer.failureCount >= MAX_REQUEST_FAILURES) offers.delete(offer.hash);
   }
 
-  private selectHashes(source: Source, nowMs: number): string[] {
-    let freeSlotCount = MAX_REQUESTS_PER_LINK;
-    for (const request of this.requests.values()) {
-      if (request.source === source) freeSlotCount -= 1;
-    }
-    if (freeSlotCount === 0) return [];
-
-    const dueOffers = [...source.offers]
-      .filter(([hash, offer]) => offer.retryAtMs <= nowMs && !this.requests.has(hash))
-      .sort(([, first], [, second]) => first.rank - second.rank);
+  private fillRequestSlots(source: Source, nowMs: number): void {
+    const usedSlotCount = [...this.requests.values()].filter((request) => request.source === source).length;
     const hashes: string[] = [];
-    for (const [hash] of dueOffers) {
-      if (hashes.length === freeSlotCount) break;
-      if (this.options.isMissing(hash)) hashes.push(hash);
-      else source.offers.delete(hash);
+    while (usedSlotCount + hashes.length < MAX_REQUESTS_PER_LINK) {
+      const offer = this.findMostUrgentOffer(source.offers, nowMs);
+      if (!offer) break;
+      this.requests.set(offer.hash, { source, deadlineMs: nowMs + REQUEST_TIMEOUT_MS });
+      hashes.push(offer.hash);
     }
-    return hashes;
+    if (hashes.length > 0) this.options.sendRequest(source.linkId, hashes);
+  }
+
+  /** Of equal ranks it takes the first offered, which is the newest in an inventory. */
+  private findMostUrgentOffer(offers: Map<string, Offer>, nowMs: number): Offer | null {
+    let bestOffer: Offer | null = null;
+    for (const offer of offers.values()) {
+      if (bestOffer && offer.rank >= bestOffer.rank) continue;
+      if (offer.retryAtMs > nowMs || this.requests.has(offer.hash)) continue;
+      if (this.options.isMissing(offer.hash)) bestOffer = offer;
+      else offers.delete(offer.hash);
+    }
+    return bestOffer;
   }
 
   private scheduleNextDispatch(nowMs: number): void {
@@ -187,6 +188,6 @@ export class RequestScheduler {
         if (retryAtMs > nowMs) dueAtMs = Math.min(dueAtMs, retryAtMs);
       }
     }
-    this.dispatchTimer.fireAt(dueAtMs);
+    this.dispatchTimer.restart(dueAtMs - nowMs);
   }
 }

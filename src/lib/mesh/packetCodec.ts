@@ -43,7 +43,8 @@ const decoder = new Decoder({ maxArrayLength: MAX_ARRAY_LENGTH, maxMapLength: 0,
 
 const bytesSchema = z.instanceof(Uint8Array);
 const fieldsSchema = z.array(z.union([bytesSchema, z.string(), z.number(), z.boolean(), z.null()]));
-const envelopeSchema = z.tuple([z.literal(PACKET_VERSION), z.number()], z.unknown());
+// zod recognizes the second argument of `tuple` through Symbol.hasInstance, which Hermes ignores.
+const envelopeSchema = z.tuple([z.literal(PACKET_VERSION), z.number()]).rest(z.unknown());
 const hopsSchema = z.int().nonnegative();
 
 function parseHex(value: unknown, byteCount: number): string {

@@ -1,7 +1,7 @@
 import type { Clock } from '../../system/Clock';
 import type { ReportError } from '../../system/events';
+import { Timer } from '../../system/Timer';
 import { calculateBackoffMs } from '../backoff';
-import { Timer } from '../Timer';
 import { encodeAdvertisement, isSameAdvertisement } from './advertisementCodec';
 import type { MeshAdvertisement } from './advertisementCodec';
 import type { BlePeripheral } from './BlePeripheral';

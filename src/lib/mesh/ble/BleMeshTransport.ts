@@ -79,6 +79,10 @@ export class BleMeshTransport extends BaseMeshTransport implements MeshTransport
     return this.linkManager?.links.getLink(linkId)?.sendPacket(packet) ?? false;
   }
 
+  markLinkProductive(linkId: LinkId): void {
+    this.linkManager?.links.getLink(linkId)?.endProbation();
+  }
+
   dropLink(linkId: LinkId): void {
     this.linkManager?.links.getLink(linkId)?.close();
   }

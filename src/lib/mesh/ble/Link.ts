@@ -1,12 +1,13 @@
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
+import { Timer } from '../../system/Timer';
 import { MAX_PACKET_BYTE_COUNT, PEER_ID_BYTE_COUNT } from '../constants';
 import type { LinkId } from '../MeshTransport';
-import { Timer } from '../Timer';
 import { getPeerKey } from './advertisementCodec';
 import {
   KEEPALIVE_INTERVALS_MS,
+  LINK_PROBATION_MS,
   MAX_QUEUED_BYTES_PER_LINK,
   MIN_SIGHTING_INTERVAL_MS,
   REASSEMBLY_TIMEOUT_MS,
@@ -34,6 +35,8 @@ interface LinkOptions {
   clock: Clock;
   random: RandomSource;
   canDelayAcks: boolean;
+  /** Whether the link exceeds the number that the phone holds. */
+  isSurplus: boolean;
 }
 
 const NO_BYTES = new Uint8Array();
@@ -47,6 +50,7 @@ export class Link implements SessionListener {
   peerKey: string;
   /** When packet data last moved in either direction. */
   usedAtMs: number;
+  probationEndMs: number;
   private receivedAtMs: number;
   private reportedAtMs: number;
   private readonly channel: ReliableChannel;
@@ -56,13 +60,14 @@ export class Link implements SessionListener {
   private isClosed = false;
 
   constructor(private readonly options: LinkOptions) {
-    const { id, session, clock, random, canDelayAcks } = options;
+    const { id, session, clock, random, canDelayAcks, isSurplus } = options;
     this.id = id;
     this.direction = session.direction;
     this.isIos = session.remoteIdentity.isIos;
     this.peerId = session.remoteIdentity.peerId;
     this.peerKey = getPeerKey(this.peerId);
     this.usedAtMs = this.receivedAtMs = this.reportedAtMs = clock.getTimeMs();
+    this.probationEndMs = isSurplus ? this.usedAtMs + LINK_PROBATION_MS : -Infinity;
     this.channel = new ReliableChannel({
       clock,
       random,
@@ -76,7 +81,7 @@ export class Link implements SessionListener {
     });
     this.reassemblyTimer = new Timer(clock, () => this.close());
     this.keepaliveTimer = new Timer(clock, () => this.pingIfSilentSince(Infinity));
-    this.keepaliveTimer.fireAfter(KEEPALIVE_INTERVALS_MS[this.direction]);
+    this.keepaliveTimer.restart(KEEPALIVE_INTERVALS_MS[this.direction]);
   }
 
   /** Resolves with whether the peer acknowledged the whole packet. */
@@ -98,6 +103,10 @@ export class Link implements SessionListener {
     return new Promise((resolve) =>
       this.channel.sendSegment({ kind: 'lastFragment', payload: remainder }, resolve),
     );
+  }
+
+  endProbation(): void {
+    this.probationEndMs = -Infinity;
   }
 
   announcePeerId(peerId: string): void {
@@ -125,7 +134,7 @@ export class Link implements SessionListener {
       return;
     }
     this.receivedAtMs = this.options.clock.getTimeMs();
-    this.keepaliveTimer.fireAfter(KEEPALIVE_INTERVALS_MS[this.direction]);
+    this.keepaliveTimer.restart(KEEPALIVE_INTERVALS_MS[this.direction]);
     if (this.receivedAtMs - this.reportedAtMs >= MIN_SIGHTING_INTERVAL_MS) {
       this.reportedAtMs = this.receivedAtMs;
       this.options.listener.onActivity(this);

@@ -1,8 +1,8 @@
 import type { Clock } from '../../system/Clock';
 import type { ReportError } from '../../system/events';
 import type { RandomSource } from '../../system/RandomSource';
+import { Timer } from '../../system/Timer';
 import type { LinkId, PeerEvent } from '../MeshTransport';
-import { Timer } from '../Timer';
 import { getPeerKey } from './advertisementCodec';
 import { Advertiser } from './Advertiser';
 import type { BleAdvertisement, BleCentral } from './BleCentral';
@@ -69,7 +69,7 @@ export class LinkManager {
       peers: this.peers,
       links: this.links,
       admitSession,
-      onConnectionEnd: () => this.queueReconcile(),
+      onConnectionEnd: () => this.seekReplacement(),
     });
     this.peripheralRole = new PeripheralRole({ peripheral, clock, localPeer, admitSession });
     this.advertiser = new Advertiser({
@@ -82,7 +82,7 @@ export class LinkManager {
     this.reconcileTimer = new Timer(clock, () => this.reconcile());
     this.rotationTimer = new Timer(clock, () => this.rotatePeerId());
     // A random phase keeps the time of a rotation from revealing when the app started.
-    this.rotationTimer.fireAfter(Math.ceil(random.generateFraction() * PEER_ID_LIFETIME_MS));
+    this.rotationTimer.restart(Math.ceil(random.generateFraction() * PEER_ID_LIFETIME_MS));
     this.queueReconcile();
   }
 
@@ -122,11 +122,15 @@ export class LinkManager {
   }
 
   private handleLinkClose(link: Link, reason: CloseReason): void {
-    const { scanner, onPeer } = this.options;
     if (reason === 'closed') this.peers.recordExchange(link.peerKey);
     else this.peers.recordFailure(link.peerKey);
-    onPeer({ type: 'unlinked', peerId: link.peerId, linkId: link.id });
-    // A scan that never restarts reports no device twice, and so would offer no replacement.
+    this.options.onPeer({ type: 'unlinked', peerId: link.peerId, linkId: link.id });
+    this.seekReplacement();
+  }
+
+  private seekReplacement(): void {
+    const { scanner } = this.options;
+    // A scan that never restarts reports no device twice, so nothing would wake iOS for another attempt.
     if (!scanner.isScheduled()) scanner.openWindow();
     this.queueReconcile();
   }
@@ -135,7 +139,7 @@ export class LinkManager {
     const { localPeer } = this.options;
     localPeer.rotatePeerId();
     for (const link of this.links.listLinks()) link.announcePeerId(localPeer.peerId);
-    this.rotationTimer.fireAfter(PEER_ID_LIFETIME_MS);
+    this.rotationTimer.restart(PEER_ID_LIFETIME_MS);
     this.queueReconcile();
   }
 

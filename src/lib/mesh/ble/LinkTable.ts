@@ -1,10 +1,10 @@
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
 import type { LinkId } from '../MeshTransport';
-import { LINK_IDLE_MS } from './constants';
+import { EVICTION_RETRY_INTERVAL_MS } from './constants';
 import { Link } from './Link';
 import type { LinkListener } from './Link';
-import { decideAdmission, listSurplusLinks, selectLinkToEvict } from './linkPolicy';
+import { canHoldLink, decideAdmission, listSurplusLinks, selectLinkToEvict } from './linkPolicy';
 import type { LocalPeer } from './LocalPeer';
 import type { Session } from './Session';
 
@@ -52,6 +52,7 @@ export class LinkTable {
       clock,
       random,
       canDelayAcks: !localPeer.isIos,
+      isSurplus: !canHoldLink(this.listLinks(), direction),
       listener: {
         ...listener,
         onClose: (closedLink, reason) => {
@@ -70,6 +71,6 @@ export class LinkTable {
     const nowMs = this.options.clock.getTimeMs();
     let link: Link | undefined;
     while ((link = selectLinkToEvict(this.listLinks(), nowMs))) link.close();
-    return Math.min(...listSurplusLinks(this.listLinks()).map(({ usedAtMs }) => usedAtMs + LINK_IDLE_MS));
+    return listSurplusLinks(this.listLinks()).length > 0 ? nowMs + EVICTION_RETRY_INTERVAL_MS : Infinity;
   }
 }

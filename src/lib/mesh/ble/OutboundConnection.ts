@@ -1,6 +1,6 @@
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
-import { Timer } from '../Timer';
+import { Timer } from '../../system/Timer';
 import type { BleCentral } from './BleCentral';
 import {
   ATT_HEADER_BYTE_COUNT,
@@ -44,7 +44,7 @@ export class OutboundConnection {
 
   connect(): void {
     const { central, deviceId, localPeer } = this.options;
-    this.disconnectTimer.fireAfter(CONNECT_TIMEOUT_MS);
+    this.disconnectTimer.restart(CONNECT_TIMEOUT_MS);
     central
       .connect(deviceId, {
         onNotification: (bytes) => this.handleNotification(bytes),
@@ -74,7 +74,7 @@ export class OutboundConnection {
   private sendOpenFrame(): void {
     if (this.state !== 'connecting' || !this.openFrame) return;
     void this.writeFrame(this.openFrame);
-    this.handshakeTimer.fireAfter(HANDSHAKE_RETRY_INTERVAL_MS);
+    this.handshakeTimer.restart(HANDSHAKE_RETRY_INTERVAL_MS);
   }
 
   private handleNotification(bytes: Uint8Array): void {
@@ -104,7 +104,7 @@ export class OutboundConnection {
   private closeSession(): void {
     if (this.state !== 'open') return;
     this.state = 'closing';
-    this.disconnectTimer.fireAfter(DISCONNECT_DELAY_MS);
+    this.disconnectTimer.restart(DISCONNECT_DELAY_MS);
     void this.writeFrame({ kind: 'close' }).then(() => {
       // iOS writes with response, so the frame has arrived, and its timer may never fire.
       if (this.options.central.platform === 'ios') this.disconnect();

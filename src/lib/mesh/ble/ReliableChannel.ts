@@ -1,7 +1,7 @@
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
+import { Timer } from '../../system/Timer';
 import { calculateBackoffMs } from '../backoff';
-import { Timer } from '../Timer';
 import { ACK_DELAY_MS, MAX_RETRANSMISSIONS, RETRANSMIT_BACKOFF, WINDOW_FRAME_COUNT } from './constants';
 import type { ChannelFrame, Segment } from './frameCodec';
 import { ReceiveWindow } from './ReceiveWindow';
@@ -112,7 +112,7 @@ export class ReliableChannel {
       return;
     }
     const jitterFraction = this.options.random.generateFraction();
-    this.retransmitTimer.fireAfter(
+    this.retransmitTimer.restart(
       calculateBackoffMs(RETRANSMIT_BACKOFF, this.timeoutCount + 1, jitterFraction),
     );
   }

@@ -1,7 +1,7 @@
 import type { Clock } from '../../system/Clock';
 import type { ReportError } from '../../system/events';
+import { Timer } from '../../system/Timer';
 import type { ScanMode } from '../MeshTransport';
-import { Timer } from '../Timer';
 import type { BleAdvertisement, BleCentral } from './BleCentral';
 import { MIN_SCAN_RESTART_INTERVAL_MS, SCAN_SCHEDULES } from './constants';
 
@@ -67,8 +67,8 @@ export class Scanner {
     this.startedAtMs = clock.getTimeMs();
     this.isScanning = true;
     const { windowMs, periodMs } = SCAN_SCHEDULES[this.mode];
-    this.openTimer.fireAfter(this.isScheduled() ? periodMs : Infinity);
-    if (this.isScheduled() && windowMs < periodMs) this.closeTimer.fireAfter(windowMs);
+    this.openTimer.restart(this.isScheduled() ? periodMs : Infinity);
+    if (this.isScheduled() && windowMs < periodMs) this.closeTimer.restart(windowMs);
     central.startScan(onAdvertisement, (error) => this.handleError(error));
   }
 

@@ -42,6 +42,9 @@ export const MAX_HELD_LINKS = 6;
 export const MAX_LINKS = MAX_HELD_LINKS + 1;
 /** A link may be evicted after this long without packet data. */
 export const LINK_IDLE_MS = 3 * SECOND_MS;
+/** How long a link beyond the held number has to move an item, and so earn the slot of another. */
+export const LINK_PROBATION_MS = 15 * SECOND_MS;
+export const EVICTION_RETRY_INTERVAL_MS = SECOND_MS;
 /** An older sighting is unlikely to lead to a connection, since phones move and change address. */
 export const MAX_CONNECTABLE_SIGHTING_AGE_MS = 30 * SECOND_MS;
 /** While an alert spreads over held links, digests differ briefly and need no new connection. */

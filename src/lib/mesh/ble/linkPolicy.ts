@@ -6,6 +6,7 @@ export interface LinkSummary {
   peerId: string;
   isIos: boolean;
   usedAtMs: number;
+  probationEndMs: number;
 }
 
 export interface LinkRequest {
@@ -74,6 +75,12 @@ export function listSurplusLinks<Link extends LinkSummary>(links: Link[]): Link[
   return links.length > MAX_HELD_LINKS ? links : [];
 }
 
+/**
+ * A surplus link that has moved no item goes first. Were it to displace a held link, a peer whose digest
+ * differs for good would set off a chain of reconnections at every recheck.
+ */
 export function selectLinkToEvict<Link extends LinkSummary>(links: Link[], nowMs: number): Link | undefined {
-  return selectLeastValuableLink(listSurplusLinks(links), nowMs);
+  const surplusLinks = listSurplusLinks(links);
+  const probationLinks = surplusLinks.filter((link) => nowMs < link.probationEndMs);
+  return selectLeastValuableLink(probationLinks.length > 0 ? probationLinks : surplusLinks, nowMs);
 }
