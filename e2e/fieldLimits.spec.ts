@@ -117,3 +117,14 @@ test('the app and the server reject every alert that is beyond a field limit', a
     expect.soft(response.status, `server: ${name}`).toBe(name.startsWith('lifetime') ? 422 : 400);
   }
 });
+
+test('the app and the server both find an issuerName of 80 emoji well formed', async ({ server }) => {
+  const issuer = await server.signIn();
+  const alert = createAlert({ issuerName: CHARACTERS.emoji.repeat(80) }, issuer);
+
+  const response = await server.postJson('/alerts', alert, issuer.token);
+
+  expect(parseAlert(alert)).toEqual(alert);
+  // The name passes validation, and then fails to match that of the key record.
+  expect(response.status).toBe(403);
+});
