@@ -1,8 +1,13 @@
 import type { CancelTimeout, Clock } from '../../src/lib/system/Clock';
 
+interface AppTimer {
+  /** Null once the timer has run or been cancelled. */
+  callback: (() => void) | null;
+}
+
 /** The clock of one app process. Its timers wait while the app is suspended and die with the process. */
 export class AppClock implements Clock {
-  private readonly overdueCallbacks: (() => void)[] = [];
+  private readonly overdueTimers: AppTimer[] = [];
   private pendingTimerCount = 0;
   private isKilled = false;
 
@@ -21,25 +26,11 @@ export class AppClock implements Clock {
   }
 
   scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout {
-    let isPending = true;
-    const release = (): void => {
-      if (isPending) this.pendingTimerCount -= 1;
-      isPending = false;
-    };
-    const fire = (): void => {
-      if (!isPending || this.isKilled) return;
-      if (this.isSuspended()) {
-        this.overdueCallbacks.push(fire);
-      } else {
-        release();
-        callback();
-      }
-    };
-
+    const timer: AppTimer = { callback };
     this.pendingTimerCount += 1;
-    const cancelWorldTimeout = this.worldClock.scheduleTimeout(fire, delayMs);
+    const cancelWorldTimeout = this.worldClock.scheduleTimeout(() => this.runTimer(timer), delayMs);
     return () => {
-      release();
+      this.releaseTimer(timer);
       cancelWorldTimeout();
     };
   }
@@ -49,10 +40,28 @@ export class AppClock implements Clock {
   }
 
   resumeTimers(): void {
-    for (const fire of this.overdueCallbacks.splice(0)) this.worldClock.scheduleTimeout(fire, 0);
+    for (const timer of this.overdueTimers.splice(0)) {
+      this.worldClock.scheduleTimeout(() => this.runTimer(timer), 0);
+    }
   }
 
   kill(): void {
     this.isKilled = true;
+  }
+
+  private runTimer(timer: AppTimer): void {
+    const { callback } = timer;
+    if (!callback || this.isKilled) return;
+    if (this.isSuspended()) {
+      this.overdueTimers.push(timer);
+    } else {
+      this.releaseTimer(timer);
+      callback();
+    }
+  }
+
+  private releaseTimer(timer: AppTimer): void {
+    if (timer.callback) this.pendingTimerCount -= 1;
+    timer.callback = null;
   }
 }

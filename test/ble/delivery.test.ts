@@ -91,6 +91,18 @@ describe('a poor link', () => {
     expect([alertsAtDrop, listAlerts(b)]).toEqual([[], [LARGEST_ALERT]]);
   });
 
+  it('repairs a held link on which an offer went missing', async () => {
+    const mesh = new BleTestMesh();
+    const [a, b] = mesh.createLine(2);
+    await mesh.clock.advanceBy(MINUTE_MS);
+    jest.spyOn(a.transport, 'send').mockResolvedValueOnce(false);
+
+    a.inventory.publish(ALERT);
+    await mesh.clock.advanceBy(30 * MINUTE_MS);
+
+    expect(listAlerts(b)).toEqual([ALERT]);
+  });
+
   it('delivers to a phone whose app was killed and restarted', async () => {
     const mesh = new BleTestMesh();
     const [a, b] = mesh.createLine(2);

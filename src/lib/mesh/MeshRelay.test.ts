@@ -253,6 +253,22 @@ describe('redelivery', () => {
     expect(receiver.inventory.outcomes).toEqual(['unknownKey', 'accepted', 'accepted']);
   });
 
+  it('requests an alert with an unknown key again after the inventory has discarded it', async () => {
+    const issuer = createTestIssuer();
+    const alert = createSignedAlert({}, issuer);
+    createNode('holder').inventory.publish(alert);
+    const receiver = createNode('receiver', 'holder');
+    await clock.advanceBy(SECOND_MS);
+    const isStored = jest.spyOn(receiver.inventory, 'isStored').mockReturnValue(true);
+    await clock.advanceBy(2 * MINUTE_MS);
+
+    isStored.mockRestore();
+    receiver.inventory.publish(issuer.issuerKey);
+    await clock.advanceBy(20 * MINUTE_MS);
+
+    expect(receiver.inventory.getHops(alert)).toBe(1);
+  });
+
   it('does not request a deleted alert', async () => {
     const a = createNode('a');
     a.inventory.publish(ISSUER_KEY, ALERT);

@@ -26,6 +26,7 @@ interface Offer {
   rank: number;
   failureCount: number;
   retryAtMs: number;
+  isAwaitingKey: boolean;
 }
 
 /** A linked peer and the items that it holds and this phone lacks. */
@@ -58,7 +59,8 @@ export class RequestScheduler {
     for (const { hash, priority } of entries) {
       if (source.offers.size >= MAX_OFFERED_HASHES_PER_LINK) break;
       if (source.offers.has(hash) || !this.options.isMissing(hash)) continue;
-      source.offers.set(hash, { hash, rank: 2 * priority + (isNew ? 0 : 1), failureCount: 0, retryAtMs: 0 });
+      const rank = 2 * priority + (isNew ? 0 : 1);
+      source.offers.set(hash, { hash, rank, failureCount: 0, retryAtMs: 0, isAwaitingKey: false });
     }
     this.dispatchRequests();
   }
@@ -87,15 +89,19 @@ export class RequestScheduler {
     this.requests.delete(hash);
     for (const { offers } of this.sources.values()) {
       const offer = offers.get(hash);
-      if (offer) this.recordFailure(offers, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
+      if (!offer) continue;
+      offer.isAwaitingKey = true;
+      this.recordFailure(offers, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
     }
     this.dispatchRequests();
   }
 
-  /** Makes every postponed item due, as when a new key record may let it verify. */
+  /** Makes every postponed alert due, since a new key record may let it verify. */
   retryDeferredHashes(): void {
     for (const { offers } of this.sources.values()) {
-      for (const offer of offers.values()) offer.retryAtMs = 0;
+      for (const offer of offers.values()) {
+        if (offer.isAwaitingKey) offer.retryAtMs = 0;
+      }
     }
     this.dispatchRequests();
   }
@@ -174,8 +180,14 @@ export class RequestScheduler {
     for (const offer of offers.values()) {
       if (bestOffer && offer.rank >= bestOffer.rank) continue;
       if (offer.retryAtMs > nowMs || this.requests.has(offer.hash)) continue;
-      if (this.options.isMissing(offer.hash)) bestOffer = offer;
-      else offers.delete(offer.hash);
+      if (this.options.isMissing(offer.hash)) {
+        bestOffer = offer;
+      } else if (offer.isAwaitingKey) {
+        // The inventory stores an alert with an unknown key only until others displace it.
+        this.recordFailure(offers, offer, UNKNOWN_KEY_RETRY_DELAY_MS);
+      } else {
+        offers.delete(offer.hash);
+      }
     }
     return bestOffer;
   }

@@ -18,7 +18,11 @@ export const MAX_SETTLED_HASHES = 10_000;
 export const MAX_PACKETS_IN_FLIGHT_PER_LINK = 2;
 export const MAX_REQUESTS_PER_LINK = 8;
 export const REQUEST_TIMEOUT_MS = 3 * SECOND_MS;
-export const REQUEST_RETRY_BACKOFF = { baseDelayMs: 4 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
+export const REQUEST_RETRY_BACKOFF = {
+  baseDelayMs: 4 * SECOND_MS,
+  growthFactor: 2,
+  maxDelayMs: 5 * MINUTE_MS,
+};
 /** Enough that the last retries fall after `REDELIVERY_INTERVAL_MS`. */
 export const MAX_REQUEST_FAILURES = 10;
 export const UNKNOWN_KEY_RETRY_DELAY_MS = MINUTE_MS;

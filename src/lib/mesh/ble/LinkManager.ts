@@ -10,7 +10,7 @@ import type { BlePeripheral } from './BlePeripheral';
 import { CentralRole } from './CentralRole';
 import { NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
 import type { CloseReason, Link } from './Link';
-import { canHoldLink } from './linkPolicy';
+import { canHoldLink, needsResync } from './linkPolicy';
 import { LinkTable } from './LinkTable';
 import type { LocalPeer } from './LocalPeer';
 import { PeerTable } from './PeerTable';
@@ -153,8 +153,9 @@ export class LinkManager {
     });
   }
 
-  /** Brings links, advertisement and nearby count up to date. Each step returns when it is next due. */
+  /** Brings links, advertisement and nearby count up to date. A step that can fall due later returns when. */
   private reconcile(): void {
+    this.checkLinks();
     const nextDueAtMs = Math.min(
       this.links.evictSurplusLinks(),
       this.centralRole.connectToBestPeer(),
@@ -168,6 +169,23 @@ export class LinkManager {
     return this.options.scanner.getPeriodMs() + NEARBY_GRACE_MS;
   }
 
+  /** Uses the advertisements of linked peers to find faults that their links do not show. */
+  private checkLinks(): void {
+    const nowMs = this.options.clock.getTimeMs();
+    for (const link of this.links.listLinks()) {
+      const peer = this.peers.getAdvertisingPeer(link.peerKey);
+      if (!peer) continue;
+
+      const expiresAtMs = peer.seenAtMs + this.getNearbyDurationMs();
+      if (expiresAtMs > nowMs) {
+        if (needsResync(link, peer, this.options.localPeer, nowMs)) link.close();
+      } else if (link.direction === 'inbound') {
+        // A central leaves without an event, and a missing advertisement is the first sign of it.
+        link.pingIfSilentSince(expiresAtMs);
+      }
+    }
+  }
+
   private countNearbyPeers(): number {
     const nowMs = this.options.clock.getTimeMs();
     const nearbyPeerKeys = new Set(this.links.listLinks().map((link) => link.peerKey));
@@ -175,14 +193,9 @@ export class LinkManager {
 
     for (const { peerKey, seenAtMs } of this.peers.listPeers()) {
       const expiresAtMs = seenAtMs + this.getNearbyDurationMs();
-      if (expiresAtMs > nowMs) {
-        nearbyPeerKeys.add(peerKey);
-        nextExpiryAtMs = Math.min(nextExpiryAtMs, expiresAtMs);
-      } else {
-        // A central leaves without an event, and a missing advertisement is the first sign of it.
-        const link = this.links.findLink(peerKey);
-        if (link?.direction === 'inbound') link.pingIfSilentSince(expiresAtMs);
-      }
+      if (expiresAtMs <= nowMs) continue;
+      nearbyPeerKeys.add(peerKey);
+      nextExpiryAtMs = Math.min(nextExpiryAtMs, expiresAtMs);
     }
     this.options.onNearbyPeerCount(nearbyPeerKeys.size);
     return nextExpiryAtMs;

@@ -44,6 +44,11 @@ export class PeerTable {
     private readonly random: RandomSource,
   ) {}
 
+  /** Finds no iPhone, since its advertisement holds no peer key. */
+  getAdvertisingPeer(peerKey: string): KnownPeer | undefined {
+    return this.peers.get(peerKey);
+  }
+
   listPeers(): KnownPeer[] {
     return [...this.peers.values()];
   }

@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { PEER_KEY_BYTE_COUNT } from './constants';
 
 export interface MeshAdvertisement {
@@ -41,7 +41,9 @@ export function decodeAdvertisement(bytes: Uint8Array | null): MeshAdvertisement
   if (bytes?.length !== ADVERTISEMENT_BYTE_COUNT) return null;
   const bits = readUint24(bytes, PEER_KEY_BYTE_COUNT);
   return {
-    peerKey: bytesToHex(bytes.slice(0, PEER_KEY_BYTE_COUNT)),
+    peerKey: readUint24(bytes, 0)
+      .toString(16)
+      .padStart(2 * PEER_KEY_BYTE_COUNT, '0'),
     digestPrefix: bits & DIGEST_PREFIX_MASK,
     hasFreeSlot: (bits & FREE_SLOT_FLAG) !== 0,
     isRelayEnabled: (bits & RELAY_OFF_FLAG) === 0,

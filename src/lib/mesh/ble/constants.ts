@@ -14,7 +14,11 @@ export const PEER_KEY_BYTE_COUNT = 3;
 export const PEER_ID_LIFETIME_MS = 15 * MINUTE_MS;
 /** Android takes a new address at every restart of the advertiser, which fails the connections under way. */
 export const MIN_ADVERTISING_RESTART_INTERVAL_MS = 2 * SECOND_MS;
-export const ADVERTISING_RETRY_BACKOFF = { baseDelayMs: 5 * SECOND_MS, maxDelayMs: 15 * MINUTE_MS };
+export const ADVERTISING_RETRY_BACKOFF = {
+  baseDelayMs: 5 * SECOND_MS,
+  growthFactor: 2,
+  maxDelayMs: 15 * MINUTE_MS,
+};
 
 // Scanning
 
@@ -49,12 +53,14 @@ export const EVICTION_RETRY_INTERVAL_MS = SECOND_MS;
 export const MAX_CONNECTABLE_SIGHTING_AGE_MS = 30 * SECOND_MS;
 /** While an alert spreads over held links, digests differ briefly and need no new connection. */
 export const DIGEST_SETTLE_MS = 4 * SECOND_MS;
+/** Shorter than `PEER_ID_LIFETIME_MS`, since a new peer id restarts the wait. */
+export const RESYNC_DELAY_MS = 10 * MINUTE_MS;
 export const MAX_CONNECT_JITTER_MS = 500;
 /** Covers connecting, subscribing and the handshake. */
 export const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
-export const CONNECT_RETRY_BACKOFF = { baseDelayMs: SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
+export const CONNECT_RETRY_BACKOFF = { baseDelayMs: SECOND_MS, growthFactor: 2, maxDelayMs: 5 * MINUTE_MS };
 /** Applies after a link that either side closed, until one of the two digests changes. */
-export const RECHECK_BACKOFF = { baseDelayMs: 30 * SECOND_MS, maxDelayMs: 15 * MINUTE_MS };
+export const RECHECK_BACKOFF = { baseDelayMs: 30 * SECOND_MS, growthFactor: 4, maxDelayMs: 15 * MINUTE_MS };
 
 // Sessions and frames
 
@@ -70,7 +76,7 @@ export const DISCONNECT_DELAY_MS = 300;
 export const WINDOW_FRAME_COUNT = 8;
 /** Long enough for the reply to a packet to carry its acknowledgement. */
 export const ACK_DELAY_MS = 100;
-export const RETRANSMIT_BACKOFF = { baseDelayMs: 600, maxDelayMs: 2 * SECOND_MS };
+export const RETRANSMIT_BACKOFF = { baseDelayMs: 600, growthFactor: 2, maxDelayMs: 2 * SECOND_MS };
 export const MAX_RETRANSMISSIONS = 10;
 export const MAX_QUEUED_BYTES_PER_LINK = 16_384;
 export const REASSEMBLY_TIMEOUT_MS = 2 * MINUTE_MS;

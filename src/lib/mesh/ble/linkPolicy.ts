@@ -1,4 +1,12 @@
-import { LINK_IDLE_MS, MAX_HELD_LINKS, MAX_HELD_OUTBOUND_LINKS, MAX_LINKS } from './constants';
+import {
+  LINK_IDLE_MS,
+  MAX_HELD_LINKS,
+  MAX_HELD_OUTBOUND_LINKS,
+  MAX_LINKS,
+  RESYNC_DELAY_MS,
+} from './constants';
+import type { LocalPeer } from './LocalPeer';
+import type { KnownPeer } from './PeerTable';
 import type { LinkDirection } from './Session';
 
 export interface LinkSummary {
@@ -83,4 +91,20 @@ export function selectLinkToEvict<Link extends LinkSummary>(links: Link[], nowMs
   const surplusLinks = listSurplusLinks(links);
   const probationLinks = surplusLinks.filter((link) => nowMs < link.probationEndMs);
   return selectLeastValuableLink(probationLinks.length > 0 ? probationLinks : surplusLinks, nowMs);
+}
+
+/**
+ * Peers compare whole inventories only on a new link. If a fault has left a held link out of sync, closing it
+ * leads to a new link and so to that comparison.
+ */
+export function needsResync(
+  link: LinkSummary,
+  peer: KnownPeer,
+  localPeer: Pick<LocalPeer, 'digestPrefix' | 'digestChangedAtMs'>,
+  nowMs: number,
+): boolean {
+  const unchangedSinceMs = Math.max(link.usedAtMs, peer.digestSeenAtMs, localPeer.digestChangedAtMs);
+  return (
+    peer.advertisement?.digestPrefix !== localPeer.digestPrefix && nowMs - unchangedSinceMs >= RESYNC_DELAY_MS
+  );
 }
