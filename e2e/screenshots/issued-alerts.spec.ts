@@ -14,6 +14,9 @@ function markAsOwn(seeds: AlertSeed[]): AlertSeed[] {
 async function openIssuedAlerts(phone: Phone): Promise<void> {
   await phone.openTab('Compose');
   await phone.getButton('My alerts').click();
+  await expect(phone.getText('My issued alerts')).toBeVisible();
+  // An area is shown as coordinates until the geodata has opened.
+  await expect(phone.getText(/° N/)).toHaveCount(0);
 }
 
 test('empty', async ({ openPhone }) => {

@@ -6,6 +6,8 @@ const draft = createDraft(SAMPLE_ALERTS.tsunami);
 
 async function openPreview(phone: Phone): Promise<void> {
   await phone.openTab('Compose');
+  // The area is shown as coordinates until the geodata has opened.
+  await expect(phone.getButton(/^Area, [A-Z]/)).toBeVisible();
   await phone.getButton('Preview').click();
   await expect(phone.getText('What people will see')).toBeVisible();
 }

@@ -19,6 +19,10 @@ import { useTime } from '../../store/hooks';
 import { describeDelivery } from './describeDelivery';
 import { getStatusPill } from './getStatusPill';
 
+function bindUnitsToNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 export function IssuedAlertRow({ issuedAlert }: { issuedAlert: IssuedAlert }): ReactElement {
   const navigation = useNavigation();
   const { uploadQueue } = useServices();
@@ -45,13 +49,15 @@ export function IssuedAlertRow({ issuedAlert }: { issuedAlert: IssuedAlert }): R
           <View style={styles.texts}>
             <Text variant="rowTitle">{alert.title}</Text>
             <Text variant="caption">{areaLabel}</Text>
-            <Text variant="caption">{delivery}</Text>
           </View>
         </View>
         <PillRow>
           <SeverityPill severity={alert.severity} isMuted={!isAlertInForce(receivedAlert)} />
           <Pill {...statusPill} />
         </PillRow>
+        <Text variant="caption" color={colors.textBody}>
+          {bindUnitsToNumbers(delivery)}
+        </Text>
       </PressableScale>
       {isRetryable && (
         <View style={styles.failure}>

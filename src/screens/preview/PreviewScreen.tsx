@@ -22,7 +22,9 @@ const MAP_HEIGHT = 180;
 export function PreviewScreen({ navigation, route }: RootScreenProps<'Preview'>): ReactElement {
   const { draft } = route.params;
   const { isSending, failureMessage, sendAlert } = useSendAlert({ navigation, route });
-  const isOnline = useAppStore((state) => state.connectivity.mode === 'online');
+  const isMeshOnly = useAppStore(
+    (state) => state.connectivity.mode !== 'online' && state.meshStatus.state === 'active',
+  );
   const areaName = useAreaName(draft.area);
   const areaLabel = useAreaLabel(draft.area);
   const expiryLabel = useTime((nowMs) => formatDayAndTime(resolveExpiryMs(draft.expiry, nowMs), nowMs));
@@ -60,8 +62,8 @@ export function PreviewScreen({ navigation, route }: RootScreenProps<'Preview'>)
         <AlertCard
           alert={draft}
           subtitle={areaName}
-          via={isOnline ? 'online' : 'mesh'}
-          hops={isOnline ? 0 : 1}
+          via={isMeshOnly ? 'mesh' : 'online'}
+          hops={isMeshOnly ? 1 : 0}
           timeLabel="Now"
           isExpanded
         />
