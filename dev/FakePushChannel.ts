@@ -15,6 +15,7 @@ interface PushEvents {
 export class FakePushChannel implements PushChannel {
   private readonly events = createNanoEvents<PushEvents>();
   private serverChannel: PushChannel | null = null;
+  private isRegistered = false;
 
   constructor(
     private readonly clock: Clock,
@@ -32,19 +33,23 @@ export class FakePushChannel implements PushChannel {
     serverChannel.onHeartbeat(() => this.events.emit('heartbeat'));
   }
 
-  /** Emits `issuerKey` and then `alerts`, in order. */
+  /** Emits `issuerKey` and then `alerts`, in order. They are lost if the channel is not registered by then. */
   pushAlerts(issuerKey: IssuerKey, alerts: Alert[], delayMs = 0): void {
     this.clock.scheduleTimeout(() => {
-      this.events.emit('issuerKey', issuerKey);
-      alerts.forEach((alert) => this.events.emit('alert', alert));
+      if (this.isRegistered) {
+        this.events.emit('issuerKey', issuerKey);
+        alerts.forEach((alert) => this.events.emit('alert', alert));
+      }
     }, delayMs);
   }
 
   async register(): Promise<string | null> {
-    return this.serverChannel && !this.shouldFailRegistration() ? this.serverChannel.register() : null;
+    this.isRegistered = !this.shouldFailRegistration();
+    return this.isRegistered && this.serverChannel ? this.serverChannel.register() : null;
   }
 
   unregister(): void {
+    this.isRegistered = false;
     this.serverChannel?.unregister();
   }
 

@@ -12,7 +12,7 @@ const signer = createSampleSigner();
 
 export function AlertControls({ phone }: { phone: PreviewPhone }): ReactElement {
   const { store, pushChannel, radio } = phone;
-  const isPushRegistrationFailing = useStore(store, (state) => state.isPushRegistrationFailing);
+  const { isNetworkOn, isBluetoothOn, isPushRegistrationFailing } = useStore(store);
 
   function pushSamples(contents: AlertContent[], delayMs?: number): void {
     const alerts = contents.map((content) => signAlert(content, signer));
@@ -31,9 +31,15 @@ export function AlertControls({ phone }: { phone: PreviewPhone }): ReactElement 
   return (
     <PanelSection title="Alerts">
       <div className="actions">
-        <button onClick={() => pushSamples(Object.values(SAMPLE_ALERTS))}>Load samples</button>
-        <button onClick={() => pushSamples([SAMPLE_ALERTS.tsunami], 5 * SECOND_MS)}>Critical in 5 s</button>
-        <button onClick={injectTamperedPacket}>Inject tampered packet</button>
+        <button disabled={!isNetworkOn} onClick={() => pushSamples(Object.values(SAMPLE_ALERTS))}>
+          Load samples
+        </button>
+        <button disabled={!isNetworkOn} onClick={() => pushSamples([SAMPLE_ALERTS.tsunami], 5 * SECOND_MS)}>
+          Critical in 5 s
+        </button>
+        <button disabled={!isBluetoothOn} onClick={injectTamperedPacket}>
+          Inject tampered packet
+        </button>
       </div>
       <Checkbox
         label="Fail the next push registrations"

@@ -110,6 +110,11 @@ body.workbench {
     border-color: #39ff14;
   }
 
+  & button:disabled {
+    opacity: 0.4;
+    pointer-events: none;
+  }
+
   & code {
     color: #e2e8f0;
     user-select: all;
