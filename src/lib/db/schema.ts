@@ -41,7 +41,15 @@ export const alerts = sqliteTable(
     alert: text('alert', { mode: 'json' }).$type<Alert>().notNull(),
   },
   (table) => [
-    index('alerts_by_cancelled_id').on(table.cancelsId, table.isHidden, table.receivedAtMs),
+    // Finds an alert's cancellations, and covers History's order, search and filters.
+    index('alerts_for_history').on(
+      table.cancelsId,
+      table.isHidden,
+      table.receivedAtMs,
+      table.category,
+      table.severity,
+      table.searchTitle,
+    ),
     index('alerts_by_state').on(table.state, table.expiresAtMs),
     index('alerts_by_verification').on(table.verification, table.keyId),
     index('alerts_by_hash').on(table.hash),

@@ -25,7 +25,7 @@ CREATE TABLE `alerts` (
 	`alert` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `alerts_by_cancelled_id` ON `alerts` (`cancels_id`,`is_hidden`,`received_at_ms`);--> statement-breakpoint
+CREATE INDEX `alerts_for_history` ON `alerts` (`cancels_id`,`is_hidden`,`received_at_ms`,`category`,`severity`,`search_title`);--> statement-breakpoint
 CREATE INDEX `alerts_by_state` ON `alerts` (`state`,`expires_at_ms`);--> statement-breakpoint
 CREATE INDEX `alerts_by_verification` ON `alerts` (`verification`,`key_id`);--> statement-breakpoint
 CREATE INDEX `alerts_by_hash` ON `alerts` (`hash`);--> statement-breakpoint
