@@ -58,6 +58,7 @@ export class SimulatedCentral implements BleCentral {
 
   startScan(onAdvertisement: Scan['onAdvertisement'], onError: (error: Error) => void): void {
     this.stopScan();
+    if (this.isKilled()) return;
     if (!this.isUsable()) {
       onError(new Error(`Bluetooth is not available on ${this.phone.name}`));
     } else if (this.consumeScanStart()) {
@@ -142,7 +143,7 @@ export class SimulatedCentral implements BleCentral {
   }
 
   emitState(): void {
-    if (this.phone.process?.central === this) this.events.emit('state', this.phone.bluetoothState);
+    if (!this.isKilled()) this.events.emit('state', this.phone.bluetoothState);
   }
 
   /** Reports the current advertisement of `advertiser` after the discovery time, if both are then unchanged. */
@@ -225,6 +226,11 @@ export class SimulatedCentral implements BleCentral {
   }
 
   private isUsable(): boolean {
-    return this.phone.process?.central === this && this.phone.bluetoothState === 'on';
+    return !this.isKilled() && this.phone.bluetoothState === 'on';
+  }
+
+  /** Promise chains of a killed process can still run, and must have no effect. */
+  private isKilled(): boolean {
+    return this.phone.process?.central !== this;
   }
 }

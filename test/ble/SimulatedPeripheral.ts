@@ -17,6 +17,7 @@ export class SimulatedPeripheral implements BlePeripheral {
 
   async advertise(manufacturerData: Uint8Array): Promise<void> {
     const { name, options, neighbors, network } = this.phone;
+    if (this.isKilled()) return;
     if (!this.isUsable()) throw new Error(`Bluetooth is not available on ${name}`);
     if (!options.canAdvertise) throw new Error(`${name} has no BLE advertiser`);
 
@@ -69,6 +70,10 @@ export class SimulatedPeripheral implements BlePeripheral {
   }
 
   private isUsable(): boolean {
-    return this.phone.process?.peripheral === this && this.phone.bluetoothState === 'on';
+    return !this.isKilled() && this.phone.bluetoothState === 'on';
+  }
+
+  private isKilled(): boolean {
+    return this.phone.process?.peripheral !== this;
   }
 }
