@@ -47,6 +47,7 @@ test('offline and refresh failed', async ({ openPhone }) => {
 test('populated and refreshing', async ({ openPhone, stubApi }) => {
   const phone = await openPhone({ silentPeerCount: 2, alerts: ROUTINE_ALERTS });
   await expect(phone.getText('Checked just now')).toBeVisible();
+  await expect(phone.getText(/^(San Francisco|Mission District) · /).first()).toBeVisible();
   await phone.captureScreenshot('alerts-populated');
 
   await stubApi('GET /alerts', 'pending');
@@ -58,6 +59,7 @@ test('populated and refreshing', async ({ openPhone, stubApi }) => {
 test('Critical and hidden by filters', async ({ openPhone }) => {
   const phone = await openPhone({ silentPeerCount: 4, alerts: [CRITICAL_ALERT, ...ROUTINE_ALERTS] });
   await expect(phone.getText('Checked just now')).toBeVisible();
+  await expect(phone.getText(/^(San Francisco|Mission District) · /).first()).toBeVisible();
   await phone.setState({ isNetworkOn: false });
   await expect(phone.getText('Mesh only')).toBeVisible();
   await phone.captureScreenshot('alerts-critical');

@@ -40,10 +40,7 @@ function TestDateTimePicker(props: DateTimePickerProps) {
   return <View accessible {...props} />;
 }
 
-export function createAppDependencies(
-  device: WorldDevice,
-  platform = Platform.OS as 'android' | 'ios',
-): AppDependencies {
+function createAppDependencies(device: WorldDevice, platform: 'android' | 'ios'): AppDependencies {
   return {
     ...device.createDependencies(),
     appInfo: { version: '1.2.3', platform },
@@ -69,6 +66,7 @@ export async function renderApp({
   const dependencies = createAppDependencies(device, platform);
   const [services] = await Promise.all([createServices(dependencies), openGeodataDatabase()]);
   device.engine = services;
+  services.stores.geodata.getState().openGeodata();
   if (isSignedIn) {
     await services.issuerAccount.signIn(TEST_ACCOUNT.email, TEST_ACCOUNT.password);
     device.networkMonitor.setValue(isOnline);

@@ -22,16 +22,12 @@ export function RowGroup({ children, ...props }: Omit<CardProps, 'isPadded'>): R
     <Card isPadded={false} {...props}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <View style={styles.divider} />}
           {row}
         </Fragment>
       ))}
     </Card>
   );
-}
-
-export function Divider(): ReactElement {
-  return <View style={styles.divider} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
-export { Card, Divider, RowGroup } from './Card';
+export { Card, RowGroup } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmationDialog } from './ConfirmationDialog';
 export { EmptyState } from './EmptyState';

@@ -20,8 +20,8 @@ export function HomeAreaStep({ progress, onContinue }: StepProps): ReactElement 
         <StepExplanation
           icon={House}
           color={colors.accent}
-          title="Your home area is set"
-          message="You will get alerts for your home, even while you are somewhere else."
+          title="Home area is set"
+          message="You will get its alerts even while you are away from home."
         />
         <RowGroup>
           <NavigationRow

@@ -10,9 +10,9 @@ import { StepLayout } from './StepLayout';
 import type { StepProps } from './StepLayout';
 
 const FEATURES = [
-  { icon: ShieldCheck, text: 'Every alert is checked as genuine' },
-  { icon: Waypoints, text: 'Your phone helps warn your neighbors' },
-  { icon: Lock, text: 'No account. Your location stays with you' },
+  { icon: ShieldCheck, text: 'Every sender is checked' },
+  { icon: Waypoints, text: 'You help warn your neighbors' },
+  { icon: Lock, text: 'No account and no tracking' },
 ];
 
 export function WelcomeStep({ progress, onContinue }: StepProps): ReactElement {
