@@ -1,19 +1,10 @@
 import { EMPTY_DRAFT } from '../../src/lib/issuer/draft';
 import type { Draft } from '../../src/lib/issuer/draft';
 import type { ValidDraft } from '../../src/lib/issuer/draftValidation';
-import { HOUR_MS } from '../../src/lib/system/durations';
-import { SAN_FRANCISCO, signIssuerKey } from '../signedFixtures';
+import { VALID_DRAFT } from '../engine/engineFixtures';
+import { signIssuerKey } from '../signedFixtures';
 import { renderApp } from './renderApp';
 import type { RenderAppOptions, TestApp } from './renderApp';
-
-export const VALID_DRAFT: ValidDraft = {
-  title: 'Flash flood warning',
-  body: 'Move to higher ground now.',
-  severity: 'high',
-  category: 'weather',
-  area: { center: SAN_FRANCISCO, radiusKm: 5 },
-  expiry: { kind: 'duration', durationMs: 6 * HOUR_MS },
-};
 
 /** Opens the Compose tab of a signed-in issuer whose stored draft has `draft`'s fields. */
 export async function renderCompose(

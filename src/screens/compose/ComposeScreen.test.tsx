@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderCompose, revokeOwnKey, sendAlert, VALID_DRAFT } from '../../../test/ui/issuerActions';
+import { VALID_DRAFT } from '../../../test/engine/engineFixtures';
+import { renderCompose, revokeOwnKey, sendAlert } from '../../../test/ui/issuerActions';
 import type { TestApp } from '../../../test/ui/renderApp';
 import { START_TIME_MS } from '../../../test/VirtualClock';
 import { DRAFT_FORMAT, EMPTY_DRAFT } from '../../lib/issuer/draft';

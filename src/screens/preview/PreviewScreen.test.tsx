@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addNearbyPhone, renderCompose, revokeOwnKey, VALID_DRAFT } from '../../../test/ui/issuerActions';
+import { VALID_DRAFT } from '../../../test/engine/engineFixtures';
+import { addNearbyPhone, renderCompose, revokeOwnKey } from '../../../test/ui/issuerActions';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 import { START_TIME_MS } from '../../../test/VirtualClock';
 import type { Draft } from '../../lib/issuer/draft';
