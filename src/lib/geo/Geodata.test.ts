@@ -17,6 +17,7 @@ describe('findPostalCode', () => {
     ['PR', '00901', 'San Juan', 18.42, -66.07],
     ['IN', '110 001', 'New Delhi', 28.64, 77.22],
     ['AU', '2000', 'Sydney', -33.87, 151.21],
+    ['CA', 'M5V 2T6', 'Toronto', 43.65, -79.38],
     ['CA', 'v1y 1z4', 'Kelowna', 49.88, -119.47],
   ])('finds %s "%s" in %s', (countryCode, code, expectedName, lat, lon) => {
     const postalArea = geodata.findPostalCode(countryCode, code);

@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { PreparedQuery } from '../db/PreparedQuery';
 import type { SqliteDatabase } from '../db/SqliteDatabase';
 import { BoundedCache } from './BoundedCache';
 import { calculateDistanceKm } from './coordinates';
 import type { CircularArea, Coordinates } from './coordinates';
 import { formatCoordinates } from './formatGeography';
 import { countries, waterTiles, postalCodes, regions } from './geodataSchema';
-import type { Query } from './geodataSchema';
 import { LocalityRepository } from './LocalityRepository';
 import type { Bounds, Locality, Town } from './LocalityRepository';
 import { listPostalKeys } from './searchKeys';
@@ -37,8 +37,8 @@ const MAX_NEARBY_DISTANCE_KM = 40;
 /** Synchronous lookups in the bundled asset. docs/geodata.md describes its format. */
 export class Geodata {
   private readonly localityRepository: LocalityRepository;
-  private readonly postalCodeQuery: Query<PostalArea>;
-  private readonly waterTileQuery: Query<unknown>;
+  private readonly postalCodeQuery: PreparedQuery<PostalArea>;
+  private readonly waterTileQuery: { values(placeholderValues: { tileId: number }): unknown[][] };
   private readonly areaNames = new BoundedCache<string, string>(1000);
   private readonly waterPaths = new BoundedCache<number, string | null>(64);
 

@@ -1,11 +1,11 @@
 import { and, between, eq, inArray, lte, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import type { PreparedQuery } from '../db/PreparedQuery';
 import type { SqliteDatabase } from '../db/SqliteDatabase';
 import { calculateDistanceKm, convertToRadians, KM_PER_DEGREE } from './coordinates';
 import type { CircularArea, Coordinates } from './coordinates';
 import { encodeDegrees, MAX_LABEL_ZOOM } from './geodataFormat';
 import { countries, localities, localityNames, regions } from './geodataSchema';
-import type { Query } from './geodataSchema';
 import { createSearchKey } from './searchKeys';
 
 export interface Locality {
@@ -29,6 +29,8 @@ export interface Bounds {
 }
 
 const MAX_SEARCH_RESULT_COUNT = 20;
+/** By prefix length. A short prefix matches tens of thousands of names, too many to sort within a frame. */
+const MAX_SEARCHED_RANKS: Record<number, number> = { 1: 5000, 2: 30_000 };
 const MAX_LABEL_CANDIDATE_COUNT = 60;
 /** SQL ranks by a planar distance; this many of its rows are then measured on the sphere. */
 const DISTANCE_CANDIDATE_COUNT = 8;
@@ -50,15 +52,24 @@ const LABEL_ZOOMS = sql.raw(Array.from({ length: MAX_LABEL_ZOOM + 1 }, (_, zoom)
 const isInBounds = and(
   sql`${localities.labelZoom} in (select column1 from (values ${LABEL_ZOOMS}) where column1 <= ${sql.placeholder('zoom')})`,
   sql`${localities.lat} between ${sql.placeholder('south')} and ${sql.placeholder('north')}`,
-  sql`abs(${longitudeOffset}) <= ${sql.placeholder('halfWidth')}`,
+  or(
+    sql`${localities.lon} between ${sql.placeholder('west')} and ${sql.placeholder('east')}`,
+    // Across longitude 180°.
+    sql`${localities.lon} >= ${sql.placeholder('wrappedWest')}`,
+    sql`${localities.lon} <= ${sql.placeholder('wrappedEast')}`,
+  ),
 );
 
 function createBoundsParameters(bounds: Bounds, zoom: number): Record<string, number> {
+  const west = bounds.centerLon - bounds.halfWidth;
+  const east = bounds.centerLon + bounds.halfWidth;
   return {
     south: encodeDegrees(bounds.south),
     north: encodeDegrees(bounds.north),
-    lon: encodeDegrees(bounds.centerLon),
-    halfWidth: encodeDegrees(bounds.halfWidth),
+    west: encodeDegrees(west),
+    east: encodeDegrees(east),
+    wrappedWest: encodeDegrees(west + 360),
+    wrappedEast: encodeDegrees(east - 360),
     zoom,
   };
 }
@@ -71,17 +82,18 @@ function createAreaParameters({ center, radiusKm }: CircularArea): Record<string
   return {
     ...createBoundsParameters(bounds, MAX_LABEL_ZOOM),
     lat: encodeDegrees(center.lat),
+    lon: encodeDegrees(center.lon),
     longitudeScale,
     squaredRadius: encodeDegrees(radius) ** 2,
   };
 }
 
 export class LocalityRepository {
-  private readonly largestInBoundsQuery: Query<Locality>;
-  private readonly largestInAreaQuery: Query<Locality>;
-  private readonly nearestQuery: Query<Locality>;
-  private readonly searchQuery: Query<Town>;
-  private readonly qualifiedSearchQuery: Query<Town>;
+  private readonly largestInBoundsQuery: PreparedQuery<Locality>;
+  private readonly largestInAreaQuery: PreparedQuery<Locality>;
+  private readonly nearestQuery: PreparedQuery<Locality>;
+  private readonly searchQuery: PreparedQuery<Town>;
+  private readonly qualifiedSearchQuery: PreparedQuery<Town>;
 
   constructor(private readonly database: SqliteDatabase) {
     const isInArea = and(isInBounds, lte(squaredDistance, sql.placeholder('squaredRadius')));
@@ -103,7 +115,8 @@ export class LocalityRepository {
       return [];
     }
     const searchQuery = regionKey === '' ? this.searchQuery : this.qualifiedSearchQuery;
-    return searchQuery.all({ key, lastKey: `${key}\uffff`, regionKey: ` ${regionKey}` });
+    const maxRank = MAX_SEARCHED_RANKS[key.length] ?? Number.MAX_SAFE_INTEGER;
+    return searchQuery.all({ key, maxRank, lastKey: `${key}\uffff`, regionKey: ` ${regionKey}` });
   }
 
   findNearest(area: CircularArea): Locality | null {
@@ -125,7 +138,11 @@ export class LocalityRepository {
     return this.largestInBoundsQuery.all(createBoundsParameters(bounds, zoom));
   }
 
-  private prepareSpatialQuery(condition: SQL | undefined, order: SQL, rowCount: number): Query<Locality> {
+  private prepareSpatialQuery(
+    condition: SQL | undefined,
+    order: SQL,
+    rowCount: number,
+  ): PreparedQuery<Locality> {
     return this.database
       .select(LOCALITY_FIELDS)
       .from(localities)
@@ -135,7 +152,7 @@ export class LocalityRepository {
       .prepare();
   }
 
-  private prepareSearchQuery(regionCondition?: SQL): Query<Town> {
+  private prepareSearchQuery(regionCondition?: SQL): PreparedQuery<Town> {
     const isExactMatch = eq(localityNames.searchKey, sql.placeholder('key'));
     const matchingIds = this.database
       .select({ id: localityNames.localityId })
@@ -144,7 +161,10 @@ export class LocalityRepository {
         and(
           between(localityNames.searchKey, sql.placeholder('key'), sql.placeholder('lastKey')),
           // Aliases span every language, so their prefixes would match unrelated input.
-          or(eq(localityNames.isAlias, false), isExactMatch),
+          or(
+            and(lte(localityNames.localityId, sql.placeholder('maxRank')), eq(localityNames.isAlias, false)),
+            isExactMatch,
+          ),
           regionCondition,
         ),
       )

@@ -53,9 +53,3 @@ export const waterTiles = sqliteTable('water_tiles', {
   id: integer('id').primaryKey(),
   rings: blob('rings').notNull(),
 });
-
-/** A prepared statement with named placeholders. */
-export interface Query<Row> {
-  all(parameters: Record<string, unknown>): Row[];
-  values(parameters: Record<string, unknown>): unknown[][];
-}

@@ -14,7 +14,7 @@ it.each([
     Buffer.from('München', 'latin1'),
     'DE.txt: expected an unzipped UTF-8 text file',
   ],
-])('reports %s and leaves the asset intact', { timeout: 60_000 }, (_, content, expectedMessage) => {
+])('reports %s and leaves the asset intact', (_, content, expectedMessage) => {
   const inputPath = path.join(directory, 'DE.txt');
   const outputPath = path.join(directory, 'geodata.db');
   writeFileSync(inputPath, content);

@@ -19,6 +19,8 @@ describe('parsePostalFile', () => {
     ['blank lines', `\n${LINE}\n\t\t\n`],
     ['no accuracy column', COLUMNS.slice(0, -1).join('\t')],
     ['empty extra columns', `${LINE}\t\t`],
+    ['quoted values', `"${COLUMNS.join('"\t"')}"`],
+    ['an exponent', COLUMNS.with(9, '5.10547E+01').join('\t')],
     ['spaces around values', COLUMNS.join(' \t ')],
   ])('reads %s', (_, text) => {
     expect(parsePostalFile('DE.txt', text)).toEqual([EXPECTED_ROW]);

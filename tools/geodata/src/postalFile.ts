@@ -12,7 +12,8 @@ export interface PostalRow extends Coordinates {
 }
 
 const COLUMN_COUNT = 12;
-const DECIMAL_NUMBER = /^[+-]?\d+(\.\d+)?(e-\d+)?$/i;
+const QUOTED_FIELD = /^"([^"]*)"$/;
+const DECIMAL_NUMBER = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 
 function parseDegrees(fieldName: string, value: string, limit: number): number {
   if (!DECIMAL_NUMBER.test(value) || Math.abs(Number(value)) > limit) {
@@ -24,7 +25,7 @@ function parseDegrees(fieldName: string, value: string, limit: number): number {
 }
 
 function parseLine(line: string): PostalRow {
-  const fields = line.split('\t').map((field) => field.trim());
+  const fields = line.split('\t').map((field) => field.trim().replace(QUOTED_FIELD, '$1'));
   // The last column, accuracy, is often empty, and editors strip the tab before it.
   if (fields.length < COLUMN_COUNT - 1 || fields.slice(COLUMN_COUNT).some(Boolean)) {
     throw new Error(`expected ${COLUMN_COUNT} tab-separated columns, received ${fields.length}`);

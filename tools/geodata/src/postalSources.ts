@@ -1,5 +1,6 @@
 import { codes as zipCodes } from 'zipcodes';
 import { calculateDistanceKm } from '../../../src/lib/geo/coordinates';
+import type { Coordinates } from '../../../src/lib/geo/coordinates';
 import type { Locality } from './localities';
 import { readPackageFile, readPackageJson } from './packageFiles';
 import { parsePostalFile } from './postalFile';
@@ -27,6 +28,7 @@ const US_TERRITORY_NAMES: Record<string, string> = {
 };
 /** The code that Canada Post reserves for letters to Santa Claus, at the North Pole. */
 const RESERVED_CANADIAN_CODE = 'H0H';
+const CITY_RADIUS_KM = 8;
 const INDIAN_POST_OFFICE_SUFFIX = / (G\.?P\.?O|[HSB]\.O)\.?( .*)?$| ?\(.*\)$/;
 
 function readGeoNamesRows(filePath: string): PostalRow[] {
@@ -54,7 +56,18 @@ function loadIndia(): PostalRow[] {
   }));
 }
 
-/** The package has lost the accents and capitals of its names, so each code takes the nearest locality's. */
+/** The largest locality close by, or else the nearest. `localities` must be ordered largest first. */
+function findMainLocality(position: Coordinates, localities: Locality[]): Locality {
+  const measureDistanceKm = (locality: Locality): number => calculateDistanceKm(position, locality);
+  return (
+    localities.find((locality) => measureDistanceKm(locality) <= CITY_RADIUS_KM) ??
+    localities.reduce((nearest, each) =>
+      measureDistanceKm(each) < measureDistanceKm(nearest) ? each : nearest,
+    )
+  );
+}
+
+/** The package has lost the accents and capitals of its names, so the localities supply them. */
 function loadCanada(localities: Locality[]): PostalRow[] {
   const canadianLocalities = localities.filter(({ countryCode }) => countryCode === 'CA');
   return Object.values(zipCodes)
@@ -63,9 +76,7 @@ function loadCanada(localities: Locality[]): PostalRow[] {
     )
     .map(({ zip, latitude, longitude }) => {
       const position = { lat: latitude, lon: longitude };
-      const { name, regionName } = canadianLocalities.reduce((nearest, locality) =>
-        calculateDistanceKm(position, locality) < calculateDistanceKm(position, nearest) ? locality : nearest,
-      );
+      const { name, regionName } = findMainLocality(position, canadianLocalities);
       return { ...position, countryCode: 'CA', code: zip, name, regionName };
     });
 }

@@ -1,7 +1,7 @@
 import { geoArea, geoEquirectangular, geoPath } from 'd3-geo';
 import type { FeatureCollection, GeometryCollection, MultiPolygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
-import type { Topology } from 'topojson-specification';
+import type { GeometryCollection as TopologyCollection, Topology } from 'topojson-specification';
 import { EARTH_RADIUS_KM } from '../../../src/lib/geo/coordinates';
 import { readPackageJson } from './packageFiles';
 
@@ -31,8 +31,8 @@ export function loadDetailedWater(): Polygon[] {
 }
 
 function readLandPolygons(): Polygon[] {
-  const topology = readPackageJson<Topology>('world-atlas/land-10m.json');
-  const { features } = feature(topology, 'land') as FeatureCollection<MultiPolygon>;
+  const topology = readPackageJson<Topology<{ land: TopologyCollection }>>('world-atlas/land-10m.json');
+  const { features } = feature(topology, topology.objects.land) as FeatureCollection<MultiPolygon>;
   // A few degenerate islets are wound backwards. Each would cover the sphere and swap land with water.
   return features
     .flatMap(({ geometry }) => geometry.coordinates)

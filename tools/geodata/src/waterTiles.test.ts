@@ -30,6 +30,15 @@ describe('createWaterTiles', () => {
     expect(createTilePath({ west: -100, east: 45 }, 2)).toBe('M32,65l-33,0,0,-66,33,0z');
   });
 
+  it('keeps the direction of a coast that reaches longitude 180°', () => {
+    // prettier-ignore
+    const ring = [[135, 0], [180, 0], [180, 41], [135, 0]];
+
+    const tiles = createWaterTiles([[ring]], { zoom: 0, extent: 64 }, 0);
+
+    expect(decodeTile(tiles[0]!.rings)).toContain('l8,-8,1,0,0,8,-1,0z');
+  });
+
   it('draws no coast along longitude 180°', () => {
     expect(createTilePath({ west: 80, east: 180 }, 3)).toBeUndefined();
   });

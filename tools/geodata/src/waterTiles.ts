@@ -42,12 +42,26 @@ export function createWaterTiles(polygons: Polygon[], level: TileLevel, toleranc
     { maxZoom: zoom + 1, extent, buffer, tolerance },
   );
 
-  /** The sources end at the edge of the world. Moving that edge into the buffer hides its outline. */
-  function extendWorldEdge(value: number, tilePosition: number): number {
+  function moveIntoBuffer(value: number, tilePosition: number): number {
     if (tilePosition === 0 && value <= 0) {
       return -buffer;
     }
     return tilePosition === tileCount - 1 && value >= extent ? extent + buffer : value;
+  }
+
+  /** The sources end at the edge of the world. Extending them into the buffer hides the outline of that edge. */
+  function extendWorldEdge(ring: TilePoint[], column: number, row: number): TilePoint[] {
+    const points = ring.slice(0, -1).map(([x, y]) => {
+      const moved: TilePoint = [moveIntoBuffer(x, column), moveIntoBuffer(y, row)];
+      return { original: [x, y] as TilePoint, moved, isInside: moved[0] === x && moved[1] === y };
+    });
+    // A coast keeps its last point, or its direction would change.
+    const extendedRing = points.flatMap(({ original, moved, isInside }, index) => [
+      ...(!isInside && points.at(index - 1)?.isInside ? [original] : []),
+      moved,
+      ...(!isInside && points[(index + 1) % points.length]?.isInside ? [original] : []),
+    ]);
+    return [...extendedRing, ...extendedRing.slice(0, 1)];
   }
 
   const tiles: WaterTile[] = [];
@@ -56,7 +70,7 @@ export function createWaterTiles(polygons: Polygon[], level: TileLevel, toleranc
       const rings = (tileIndex.getTile(zoom, column, row)?.features ?? [])
         // The typings describe the geometry of a point feature only.
         .flatMap(({ geometry }) => geometry as unknown as TilePoint[][])
-        .map((ring) => ring.map(([x, y]): TilePoint => [extendWorldEdge(x, column), extendWorldEdge(y, row)]))
+        .map((ring) => extendWorldEdge(ring, column, row))
         .filter((ring) => calculateRingArea(ring) !== 0);
       const waterArea = rings.reduce((area, ring) => area + calculateRingArea(ring), 0) / 2;
       const isOpenSea = rings.length === 1 && Math.abs(waterArea) === (extent + 2 * buffer) ** 2;

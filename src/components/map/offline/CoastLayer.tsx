@@ -4,9 +4,6 @@ import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { mapColors } from '../../../design-system';
 import type { TileLayer } from '../../../lib/geo/map/visibleTiles';
 
-/** Tiles overlap by this share of their size, or anti-aliasing would show a seam between them. */
-const OVERLAP_RATIO = 1 / 128;
-
 /** Memoized, so that panning changes only a transform and the path is not parsed again. */
 const Water = memo(function Water({ path, strokeWidth }: { path: string; strokeWidth: number }) {
   return (
@@ -22,16 +19,18 @@ const Water = memo(function Water({ path, strokeWidth }: { path: string; strokeW
 
 /** Draws the water over a background of land. */
 export function CoastLayer({ extent, pointsPerUnit, tiles }: TileLayer): ReactElement {
-  const clipId = useId();
-  const overlap = extent * OVERLAP_RATIO;
-  const square = { x: -overlap, y: -overlap, width: extent + 2 * overlap, height: extent + 2 * overlap };
   // Rounding keeps floating-point noise from invalidating the memo.
-  const strokeWidth = Number((1 / pointsPerUnit).toPrecision(2));
+  const unitsPerPoint = Number((1 / pointsPerUnit).toPrecision(2));
+  // Tiles overlap by one point, or anti-aliasing would show a seam between them.
+  const sideLength = extent + 2 * unitsPerPoint;
+  const square = { x: -unitsPerPoint, y: -unitsPerPoint, width: sideLength, height: sideLength };
+  // A new id for each size keeps a native view from reusing a stale clip path.
+  const clipId = `${useId()}${unitsPerPoint}`;
 
   return (
     <G>
       <Defs>
-        <ClipPath id={clipId}>
+        <ClipPath key={clipId} id={clipId}>
           <Rect {...square} />
         </ClipPath>
       </Defs>
@@ -43,7 +42,7 @@ export function CoastLayer({ extent, pointsPerUnit, tiles }: TileLayer): ReactEl
               {waterPath === null ? (
                 <Rect {...square} fill={mapColors.water} />
               ) : (
-                <Water path={waterPath} strokeWidth={strokeWidth} />
+                <Water path={waterPath} strokeWidth={unitsPerPoint} />
               )}
             </G>
           </G>

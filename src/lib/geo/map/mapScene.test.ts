@@ -61,11 +61,12 @@ it('draws the area while the asset is opening', () => {
   expect(createScene(SAN_FRANCISCO, 20, null).areaPath).toMatch(/^M/);
 });
 
-it.each([
-  ['longitude 180°', { lat: -16.8, lon: 180 }],
-  ['a pole', { lat: -90, lon: 0 }],
-])('draws a circle around %s as one ring of the right radius', (_, center) => {
-  const vertices = createScene(center, 200).areaPath!.slice(1, -1).split('L');
+it('draws a true circle around a pole', () => {
+  expect(createScene({ lat: -90, lon: 0 }, 0.1).areaPath).toMatch(/^M180,100m0,80a80,80 /);
+});
+
+it('draws a circle across longitude 180° as one ring of the right radius', () => {
+  const vertices = createScene({ lat: -16.8, lon: 180 }, 200).areaPath!.slice(1, -1).split('L');
 
   const radii = vertices.map((vertex) => {
     const [x, y] = vertex.split(',').map(Number);

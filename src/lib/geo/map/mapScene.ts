@@ -96,7 +96,16 @@ function placeRings({ camera, size }: MapSceneOptions, center: Point, layout: La
   });
 }
 
-function createAreaPath({ center, radiusKm }: CircularArea, projection: GeoProjection): string | null {
+function createAreaPath(
+  { center, radiusKm }: CircularArea,
+  camera: MapCamera,
+  projection: GeoProjection,
+): string | null {
+  // geoCircle loses precision at a pole, where the projection keeps a circle round anyway.
+  if (isPolar(camera.center)) {
+    const createPath = geoPath(projection).pointRadius(radiusKm / camera.kmPerPoint);
+    return createPath({ type: 'Point', coordinates: [center.lon, center.lat] });
+  }
   const createCircle = geoCircle()
     .center([center.lon, center.lat])
     .radius(radiusKm / KM_PER_DEGREE)
@@ -171,7 +180,7 @@ export function createMapScene(geodata: Geodata | null, options: MapSceneOptions
   return {
     tileLayer: hasCoast ? createTileLayer(geodata, camera, size) : null,
     rings,
-    areaPath: area && createAreaPath(area, projection),
+    areaPath: area && createAreaPath(area, camera, projection),
     markers,
     localities: [...majorLocalities, ...otherLocalities],
     scaleBar: createDistance(findRoundValue(MAX_SCALE_BAR_LENGTH * camera.kmPerPoint), camera),
