@@ -32,10 +32,10 @@ export class KeyIngestion {
   /** Leaves `recheckAlerts` to the caller, so that a cancellation signed by a later record still comes first. */
   async addIssuerKeys(inputs: unknown[]): Promise<void> {
     for (const input of inputs) {
-      if (this.options.keyRing.addKey(input) !== 'duplicate') {
+      if (this.options.keyRing.addKey(input) === 'accepted') {
         this.applyRevocations();
-        await this.options.clock.yieldToEventLoop();
       }
+      await this.options.clock.yieldToEventLoop();
     }
   }
 

@@ -60,9 +60,8 @@ export class FeedReader {
       issuerKeys.filter((key) => usedKeyIds.has(parseIssuerKey(key)?.keyId ?? '')),
     );
     for (const alert of alerts.sort(compareAlertPriority)) {
-      if (alertIngestion.ingestAlert(alert, ONLINE_SOURCE, { batch }) !== 'duplicate') {
-        await clock.yieldToEventLoop();
-      }
+      alertIngestion.ingestAlert(alert, ONLINE_SOURCE, { batch });
+      await clock.yieldToEventLoop();
     }
     await keyIngestion.recheckAlerts(batch);
     // The store keeps few alerts with an unknown key, so they stay ahead of the cursor until their keys arrive.
