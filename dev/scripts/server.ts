@@ -25,7 +25,7 @@ export function createServerEnvironment(databaseUrl: URL): NodeJS.ProcessEnv {
 }
 
 /** Runs one of the server's programs to its end. */
-function runServerProgram(databaseUrl: URL, args: string[], input = ''): void {
+export function runServerProgram(databaseUrl: URL, args: string[], input = ''): void {
   const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', ...args], {
     cwd: SERVER_DIRECTORY,
     env: createServerEnvironment(databaseUrl),

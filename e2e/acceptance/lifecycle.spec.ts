@@ -60,6 +60,19 @@ test('Cancellation: recipients see the alert as cancelled, online and on the mes
   }
 });
 
+test('a revocation reaches an offline phone over the mesh', async ({ openPhone, server }) => {
+  const issuer = await server.signIn();
+  await server.publishAlert(signAlert(gasFire, issuer), issuer);
+  await openPhone({ deviceName: 'a' });
+  const offlinePhone = await openPhone({ deviceName: 'b', isNetworkOn: false });
+  await getAlertRow(offlinePhone, gasFire.title).click();
+  await expect(offlinePhone.getText('Verified')).toBeVisible();
+
+  await server.revokeKeys();
+
+  await expect(offlinePhone.getText('Sender no longer trusted')).toBeVisible();
+});
+
 test('Delete history: a swipe deletes one alert, and Clear history deletes the rest', async ({
   openPhone,
   server,

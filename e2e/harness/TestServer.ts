@@ -2,7 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { DEV_LOGIN } from '../../dev/credentials';
 import { findFreePort } from '../../dev/scripts/ports';
 import { dropDatabase, getDatabaseUrl, replaceDatabaseName, runWithClient } from '../../dev/scripts/postgres';
-import { createServerEnvironment, prepareDatabase, SERVER_DIRECTORY } from '../../dev/scripts/server';
+import {
+  createServerEnvironment,
+  prepareDatabase,
+  runServerProgram,
+  SERVER_DIRECTORY,
+} from '../../dev/scripts/server';
 import { generatePrivateKey } from '../../dev/signing';
 import type { Signer } from '../../dev/signing';
 import type { Alert, IssuerKey } from '../../src/lib/alerts/alert';
@@ -75,10 +80,15 @@ export class TestServer {
     await assertSuccess(await this.postJson('/alerts', alert, token));
   }
 
-  async listAlerts(): Promise<Alert[]> {
-    const response = await fetch(`${this.url}/alerts`);
-    await assertSuccess(response);
-    return (await response.json()) as Alert[];
+  /** Revokes every registered key, with the operator's command. */
+  async revokeKeys(): Promise<void> {
+    for (const { keyId } of await this.fetchJson<IssuerKey[]>('/issuer-keys')) {
+      runServerProgram(this.databaseUrl, ['src/admin.ts', 'revoke-key', keyId, '--yes']);
+    }
+  }
+
+  listAlerts(): Promise<Alert[]> {
+    return this.fetchJson('/alerts');
   }
 
   postJson(path: string, body: unknown, token?: string): Promise<Response> {
@@ -87,6 +97,12 @@ export class TestServer {
       headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
       body: JSON.stringify(body),
     });
+  }
+
+  private async fetchJson<Body>(path: string): Promise<Body> {
+    const response = await fetch(this.url + path);
+    await assertSuccess(response);
+    return (await response.json()) as Body;
   }
 }
 

@@ -13,6 +13,7 @@ import type { ReceivedAlert } from '../../src/lib/alerts/ReceivedAlert';
 import { hashMeshItem } from '../../src/lib/crypto/canonicalJson';
 import { issuerKeys } from '../../src/lib/db/schema';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
+import { createReceivedAlert } from '../../test/engine/engineFixtures';
 
 type RecordField = 'via' | 'hops' | 'verification' | 'inArea' | 'read' | 'relayCount' | 'isOwn';
 
@@ -27,26 +28,8 @@ export interface AlertSeed
 }
 
 function createRecord(alert: Alert, fields: Partial<ReceivedAlert>): ReceivedAlert {
-  const times = { expiresAtMs: Date.parse(alert.expiresAt), cancelledAtMs: fields.cancelledAtMs ?? null };
-  return {
-    alert,
-    hash: hashMeshItem(alert),
-    receivedAtMs: Date.parse(alert.issuedAt),
-    ...times,
-    state: deriveAlertState(times, Date.now()),
-    via: 'online',
-    hops: 0,
-    verification: 'verified',
-    inArea: true,
-    read: false,
-    relayCount: 0,
-    isOwn: false,
-    isHidden: false,
-    notificationState: 'closed',
-    uploadState: 'uploaded',
-    uploadFailureMessage: null,
-    ...fields,
-  };
+  const record = createReceivedAlert(alert, { hash: hashMeshItem(alert), ...fields });
+  return { ...record, state: deriveAlertState(record, Date.now()) };
 }
 
 /** The record of the alert, followed by that of its cancellation if it has one. */
