@@ -13,7 +13,7 @@ import { schedulePruning } from './pruning.js';
 import { ChangeListener } from './push/ChangeListener.js';
 import { PushServer } from './push/PushServer.js';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   metricsUrl: string | undefined;
   stop(): Promise<void>;

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../durations.js';
+import { assertPlainText } from '../http/assertPlainText.js';
 import { httpErrors } from '../http/httpErrors.js';
-import { assertPlainText } from '../http/requestValidation.js';
 
 /** The Alert schema of openapi.yaml. */
 export interface Alert {

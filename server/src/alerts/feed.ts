@@ -7,7 +7,7 @@ import { MAX_CLOCK_SKEW_MS, MAX_LIFETIME_MS } from './alert.js';
 
 const PAGE_SIZE = 500;
 
-export interface FeedPage {
+interface FeedPage {
   /** The JSON text of each alert, oldest first. */
   alertJsons: string[];
   nextSince: Date;

@@ -22,7 +22,7 @@ interface NewAuditEvent {
   details?: Record<string, string>;
 }
 
-export interface AuditEvent {
+interface AuditEvent {
   occurredAt: Date;
   type: string;
   email: string | null;

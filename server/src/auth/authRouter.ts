@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import { recordAuditEvent } from '../audit/auditEvents.js';
 import { isValidPublicKey } from '../crypto/signatures.js';
+import { assertPlainText } from '../http/assertPlainText.js';
 import { httpErrors } from '../http/httpErrors.js';
-import { assertPlainText } from '../http/requestValidation.js';
 import type { ServerContext } from '../ServerContext.js';
 import { normalizeEmail } from './accounts.js';
 import { LoginThrottle } from './LoginThrottle.js';

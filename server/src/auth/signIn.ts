@@ -17,7 +17,7 @@ export interface SignInRequest {
   publicKey?: string;
 }
 
-export interface SignInResponse {
+interface SignInResponse {
   token: string;
   issuerId: string;
   displayName: string;

@@ -13,7 +13,7 @@ const STRICT_RFC_8032 = { zip215: false };
 
 // Keys and signatures are padded base64 throughout this module.
 
-export interface KeyPair {
+interface KeyPair {
   privateKey: string;
   publicKey: string;
 }

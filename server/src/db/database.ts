@@ -13,7 +13,7 @@ export type QueryRunner = PgDatabase<NodePgQueryResultHKT>;
 export const QUERY_TIMEOUT_MS = 5 * SECOND_MS;
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 
-export function createConnectionConfig(databaseUrl: string): pg.ClientConfig {
+function createConnectionConfig(databaseUrl: string): pg.ClientConfig {
   const url = new URL(databaseUrl);
   // pg takes its default role from USER, which services and containers often lack. psql asks the system.
   if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {

@@ -10,9 +10,6 @@ const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url
 // The largest valid alert, with every character written as a \u escape, is under 10 KiB.
 const MAX_BODY_BYTE_COUNT = 16 * 1024;
 
-// With the u flag, \p{Cs} matches unpaired surrogates only.
-const FORBIDDEN_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/u;
-
 /** Replaces the validator's wording where it quotes a regular expression or omits the field. */
 const PROBLEM_BY_KEYWORD: Partial<Record<string, string>> = {
   required: 'is required',
@@ -84,13 +81,4 @@ export function createRequestValidation(): (RequestHandler | ErrorRequestHandler
     }),
     handleRejection,
   ];
-}
-
-/** Refuses control characters other than line feed, and unpaired surrogates, in each value of `fields`. */
-export function assertPlainText(fields: Record<string, string>): void {
-  for (const [field, text] of Object.entries(fields)) {
-    if (FORBIDDEN_CHARACTER_PATTERN.test(text)) {
-      throw httpErrors.invalidField(field, 'contains a control character or an incomplete character');
-    }
-  }
 }

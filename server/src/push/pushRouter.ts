@@ -1,6 +1,6 @@
 import { Router } from 'express';
+import { assertPlainText } from '../http/assertPlainText.js';
 import { httpErrors } from '../http/httpErrors.js';
-import { assertPlainText } from '../http/requestValidation.js';
 import type { ServerContext } from '../ServerContext.js';
 import { registerDevice } from './devices.js';
 import type { DeviceRegistration } from './devices.js';

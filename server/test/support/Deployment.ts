@@ -17,14 +17,14 @@ import type { TemporaryDatabase } from './temporaryDatabase.js';
 
 type Environment = Record<string, string>;
 
-export interface Instance {
+interface Instance {
   api: ApiClient;
   logLines: string[];
   metricsUrl: string | undefined;
   stop(): Promise<void>;
 }
 
-export interface ProgramResult {
+interface ProgramResult {
   exitCode: number | null;
   stdout: string;
   stderr: string;

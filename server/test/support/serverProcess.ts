@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   child: ChildProcess;
 }
