@@ -9,9 +9,12 @@ import { formatRadius } from '../../lib/geo/formatGeography';
 import type { AppState } from '../../store/appStore';
 import { useAppStore } from '../../store/hooks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeWatchedArea({ settings, liveLocation }: AppState): string {
   const areaName = settings.homeLabel ?? (liveLocation && 'Around you');
-  return areaName === null ? 'All areas' : `${areaName} · ${formatRadius(settings.radiusKm)}`;
+  const radius = formatRadius(settings.radiusKm).replace(' ', NO_BREAK_SPACE);
+  return areaName === null ? 'All areas' : `${areaName} · ${radius}`;
 }
 
 interface AlertsHeaderProps {
