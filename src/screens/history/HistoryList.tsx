@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDay } from '../../components/time/formatTime';
 import { screenPadding, SectionLabel } from '../../components/ui';
 import { spacing } from '../../design-system';
@@ -14,6 +14,8 @@ import { useStartOfToday } from './useStartOfToday';
 
 // Anchoring to a row would scroll the search field away whenever typing changes the rows.
 const NO_SCROLL_ANCHOR = { disabled: true };
+/** FlashList does not stretch its empty component to the free height. */
+const EMPTY_STATE_HEIGHT_RATIO = 0.44;
 const PAGING_THRESHOLD_SCREEN_COUNT = 2;
 
 interface HistoryListProps {
@@ -31,6 +33,7 @@ export function HistoryList({
   emptyState,
   onEndReached,
 }: HistoryListProps): ReactElement {
+  const { fontScale, height } = useWindowDimensions();
   const items = useMemo(() => groupAlertsByDay(alerts), [alerts]);
   const [swipedAlertId, setSwipedAlertId] = useState<string | null>(null);
   // A row reports that it has closed after the next swipe has started.
@@ -65,7 +68,9 @@ export function HistoryList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <View style={{ minHeight: (height * EMPTY_STATE_HEIGHT_RATIO) / fontScale }}>{emptyState}</View>
+      }
       onEndReached={onEndReached}
       onEndReachedThreshold={PAGING_THRESHOLD_SCREEN_COUNT}
       onScrollBeginDrag={() => setSwipedAlertId(null)}
