@@ -22,9 +22,7 @@ export function AlertAreaScreen(): ReactElement {
       initialRadiusKm={initialArea?.radiusKm ?? DEFAULT_RADIUS_KM}
       radiusLabel="Radius"
       radiusSteps={RADIUS_STEPS}
-      describeArea={
-        geodata ? (area) => `People will see this area as “${geodata.getAreaName(area)}”` : undefined
-      }
+      describeArea={geodata ? (area) => `People will see “${geodata.getAreaName(area)}”` : undefined}
       saveLabel="Use this area"
       onSave={(area) => draft.updateFields({ area })}
     />

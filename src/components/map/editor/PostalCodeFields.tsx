@@ -3,12 +3,16 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { colors, spacing } from '../../../design-system';
 import type { Country } from '../../../lib/geo/Geodata';
 import { Banner, Section, Select, TextField } from '../../ui';
 import type { PostalSearch } from './usePostalSearch';
 
-const MIN_FIELD_WIDTH = 136;
+const MIN_COUNTRY_WIDTH = 156;
+const MIN_CODE_WIDTH = 124;
+/** On a narrower screen the icon would clip the placeholder. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 380;
 const MAX_POSTAL_CODE_LENGTH = 40;
 
 interface PostalCodeFieldsProps {
@@ -24,8 +28,12 @@ export function PostalCodeFields({
   search,
   onSearchByTown,
 }: PostalCodeFieldsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const { fontScale, width } = useWindowDimensions();
+  const createFieldStyle = (minWidth: number): ViewStyle => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: minWidth * fontScale,
+  });
   const options = useMemo(
     () => countries.map(({ code, name }) => ({ value: code, label: name })),
     [countries],
@@ -34,7 +42,7 @@ export function PostalCodeFields({
   return (
     <Section error={search.isErrorVisible ? 'Postal code not found.' : undefined}>
       <View style={styles.fields}>
-        <View style={fieldStyle}>
+        <View style={createFieldStyle(MIN_COUNTRY_WIDTH)}>
           <Select
             label="Country"
             options={options}
@@ -43,12 +51,12 @@ export function PostalCodeFields({
           />
         </View>
         {country.postalCodeFormat && (
-          <View style={fieldStyle}>
+          <View style={createFieldStyle(MIN_CODE_WIDTH)}>
             <TextField
               label="Postal code"
               isLabelHidden
               isInvalid={search.isErrorVisible}
-              icon={Search}
+              icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? Search : undefined}
               placeholder="Postal code"
               value={search.text}
               onChangeText={search.setText}
