@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
-import { createSharedQuery } from '../src/db/batching.js';
+import { BATCH_INTERVAL_MS, createSharedQuery } from '../src/db/batching.js';
 
 describe('createSharedQuery', () => {
   it('runs one query for each distinct key of concurrent calls', async () => {
@@ -10,16 +11,20 @@ describe('createSharedQuery', () => {
     expect(runQuery).toHaveBeenCalledTimes(2);
   });
 
-  it('never answers with a query that started before the call', async () => {
-    const runQuery = vi
-      .fn()
-      .mockReturnValueOnce(new Promise(() => {}))
-      .mockResolvedValue('fresh');
+  it('defers a call that arrives during a query to a query of its own', async () => {
+    let finishFirstQuery = (): void => {};
+    const firstQuery = new Promise((resolve) => (finishFirstQuery = () => resolve('stale')));
+    const runQuery = vi.fn().mockReturnValueOnce(firstQuery).mockResolvedValue('fresh');
     const query = createSharedQuery(runQuery);
     void query('a');
     await expect.poll(() => runQuery).toHaveBeenCalled();
 
-    expect(await query('a')).toBe('fresh');
+    const laterResult = query('a');
+    await sleep(2 * BATCH_INTERVAL_MS);
+    expect(runQuery).toHaveBeenCalledOnce();
+    finishFirstQuery();
+
+    expect(await laterResult).toBe('fresh');
   });
 
   it('does not remember a failure', async () => {

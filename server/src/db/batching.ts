@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 export const BATCH_INTERVAL_MS = 10;
@@ -11,16 +12,17 @@ export const BATCH_INTERVAL_MS = 10;
 export function createBatchedQuery<Key, Value>(
   runBatch: DataLoader.BatchLoadFn<Key, Value>,
 ): (key: Key) => Promise<Value> {
-  let nextBatchTimeMs = 0;
+  let previousBatch: Promise<unknown> = Promise.resolve();
 
-  function scheduleBatch(dispatch: () => void): void {
-    const delayMs = Math.max(0, nextBatchTimeMs - performance.now());
-    nextBatchTimeMs = performance.now() + delayMs + BATCH_INTERVAL_MS;
-    if (delayMs === 0) queueMicrotask(dispatch);
-    else setTimeout(dispatch, delayMs);
-  }
-
-  const loader = new DataLoader(runBatch, { cache: false, batchScheduleFn: scheduleBatch });
+  const loader = new DataLoader<Key, Value>(
+    (keys) => {
+      const values = runBatch(keys);
+      // One batch at a time: when the database is slow, batches grow and do not queue for the pool.
+      previousBatch = Promise.allSettled([values, sleep(BATCH_INTERVAL_MS)]);
+      return values;
+    },
+    { cache: false, batchScheduleFn: (dispatch) => void previousBatch.then(dispatch) },
+  );
   return (key) => loader.load(key);
 }
 
