@@ -9,7 +9,18 @@ interface NotificationRequest {
 
 export const shownNotifications = new Map<string, NotificationRequest>();
 export const androidChannels = new Map<string, Record<string, unknown>>();
+/** The identifiers of the notifications whose sound Android played. */
+export const soundedIds: string[] = [];
+let lastSoundAtMs = -Infinity;
 let lastResponse: unknown = null;
+
+/** Android plays at most one sound a second for each app, and discards the others. */
+function playAndroidSound(identifier: string): void {
+  if (performance.now() - lastSoundAtMs >= 1_000) {
+    lastSoundAtMs = performance.now();
+    soundedIds.push(identifier);
+  }
+}
 
 /** Android serializes `data` to JSON; iOS passes the dictionary. */
 function serializeNotification({ identifier, content, trigger }: NotificationRequest) {
@@ -56,6 +67,9 @@ installExpoModule('ExpoNotificationScheduler', {
       content,
       trigger: usesFallbackChannel ? { type: 'channel', channelId: 'fallback' } : trigger,
     });
+    if (Platform.OS === 'android' && content.sound) {
+      playAndroidSound(identifier);
+    }
     return identifier;
   },
 });
@@ -94,6 +108,8 @@ export function requestForegroundBehavior(identifier: string): Promise<unknown> 
 beforeEach(() => {
   shownNotifications.clear();
   androidChannels.clear();
+  soundedIds.length = 0;
+  lastSoundAtMs = -Infinity;
   lastResponse = null;
   setNotificationPermission();
 });

@@ -4,6 +4,7 @@ import {
   requestForegroundBehavior,
   setNotificationPermission,
   shownNotifications,
+  soundedIds,
   tapNotification,
 } from '../../../test/native/notifications';
 import { describePlatform } from '../../../test/native/runtime';
@@ -122,6 +123,28 @@ describePlatform('android', () => {
 
     expect(request.content.sound).toBe(true);
     expect(logError).toHaveBeenCalledWith('create the notification channels', error);
+  });
+
+  describe('a second sound within a second', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    it('is delayed until it is audible if its severity is higher', async () => {
+      const { notifier } = await showNotification({ id: 'low', sound: 'low' });
+
+      void notifier.showNotification({ ...NOTIFICATION, id: 'critical', sound: 'critical' });
+      await jest.advanceTimersByTimeAsync(2_000);
+
+      expect(soundedIds).toEqual(['low', 'critical']);
+    });
+
+    it('does not interrupt the alarm if its severity is lower', async () => {
+      const { notifier } = await showNotification({ id: 'critical', sound: 'critical' });
+
+      await notifier.showNotification({ ...NOTIFICATION, id: 'low', sound: 'low' });
+
+      expect(soundedIds).toEqual(['critical']);
+    });
   });
 });
 

@@ -4,6 +4,7 @@ import type { LocalNotification, Notifier } from '../../lib/notifications/Notifi
 import type { ReportError, Unsubscribe } from '../../lib/system/events';
 import { createAndroidChannels } from './androidChannels';
 import type { ChannelId } from './androidChannels';
+import { AndroidSoundLimiter } from './AndroidSoundLimiter';
 import { getIosPresentation } from './iosPresentation';
 
 // A silent notification stays silent: its own content has no sound.
@@ -16,6 +17,7 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 
 export class NativeNotifier implements Notifier {
   private readonly channelCreation: Promise<void> | undefined;
+  private readonly soundLimiter = new AndroidSoundLimiter();
 
   constructor(logError: ReportError) {
     // Without a handler, both platforms discard a notification that arrives in the foreground.
@@ -42,6 +44,9 @@ export class NativeNotifier implements Notifier {
       return;
     }
     await this.channelCreation;
+    if (sound !== null) {
+      await this.soundLimiter.waitUntilAudible(sound);
+    }
     const channelId: ChannelId = sound ?? 'silent';
     await Notifications.scheduleNotificationAsync({
       identifier: id,
