@@ -31,10 +31,12 @@ export function MapText({
     <G>
       <Text
         {...textProps}
+        fill="none"
         stroke={mapColors.water}
         strokeWidth={HALO_WIDTH}
         strokeLinejoin="round"
-        opacity={0.8}
+        // With `opacity`, Android allocates a bitmap of the whole map for each label in each frame.
+        strokeOpacity={0.8}
       >
         {text}
       </Text>
