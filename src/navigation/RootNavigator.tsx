@@ -36,6 +36,9 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would compete with dragging the map or the radius slider.
+const AREA_EDITOR_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const hasCompletedOnboarding = useAppStore((state) => state.settings.hasCompletedOnboarding);
   const isSignedIn = useAppStore((state) => state.issuerProfile !== null);
@@ -68,7 +71,7 @@ export function RootNavigator(): ReactElement {
         )}
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
         <Stack.Screen name="FilteredAlerts" component={FilteredAlertsScreen} />
-        <Stack.Screen name="HomeArea" component={HomeAreaScreen} />
+        <Stack.Screen name="HomeArea" component={HomeAreaScreen} options={AREA_EDITOR_OPTIONS} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="Readiness" component={ReadinessScreen} />
         <Stack.Screen name="DeviceInfo" component={DeviceInfoScreen} />
@@ -76,7 +79,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="IssuerSignIn" component={IssuerSignInScreen} />
         {isSignedIn && (
           <Stack.Group>
-            <Stack.Screen name="AlertArea" component={AlertAreaScreen} />
+            <Stack.Screen name="AlertArea" component={AlertAreaScreen} options={AREA_EDITOR_OPTIONS} />
             <Stack.Screen name="Preview" component={PreviewScreen} />
             <Stack.Screen name="IssuedAlerts" component={IssuedAlertsScreen} />
           </Stack.Group>
