@@ -2,10 +2,13 @@ import { Platform } from 'react-native';
 import { installExpoModule } from './installExpoModule';
 
 interface NotificationRequest {
+  date: number;
   identifier: string;
   content: Record<string, unknown>;
   trigger: { type: 'channel'; channelId: string } | null;
 }
+
+export const MAX_ANDROID_NOTIFICATION_COUNT = 50;
 
 export const shownNotifications = new Map<string, NotificationRequest>();
 export const androidChannels = new Map<string, Record<string, unknown>>();
@@ -23,10 +26,10 @@ function playAndroidSound(identifier: string): void {
 }
 
 /** Android serializes `data` to JSON; iOS passes the dictionary. */
-function serializeNotification({ identifier, content, trigger }: NotificationRequest) {
+function serializeNotification({ date, identifier, content, trigger }: NotificationRequest) {
   const { data, ...otherContent } = content;
   const serializedData = Platform.OS === 'android' ? { dataString: JSON.stringify(data) } : { data };
-  return { date: 0, request: { identifier, content: { ...otherContent, ...serializedData }, trigger } };
+  return { date, request: { identifier, content: { ...otherContent, ...serializedData }, trigger } };
 }
 
 export const notificationPermissionsModule = installExpoModule('ExpoNotificationPermissionsModule', {
@@ -61,8 +64,13 @@ installExpoModule('ExpoNotificationScheduler', {
     content: Record<string, unknown>,
     trigger: NotificationRequest['trigger'],
   ) {
+    const isAtLimit = Platform.OS === 'android' && shownNotifications.size >= MAX_ANDROID_NOTIFICATION_COUNT;
+    if (isAtLimit && !shownNotifications.has(identifier)) {
+      return identifier;
+    }
     const usesFallbackChannel = Platform.OS === 'android' && !androidChannels.has(trigger?.channelId ?? '');
     shownNotifications.set(identifier, {
+      date: Date.now(),
       identifier,
       content,
       trigger: usesFallbackChannel ? { type: 'channel', channelId: 'fallback' } : trigger,

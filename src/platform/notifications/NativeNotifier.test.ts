@@ -1,6 +1,7 @@
 import {
   androidChannels,
   channelManagerModule,
+  MAX_ANDROID_NOTIFICATION_COUNT,
   requestForegroundBehavior,
   setNotificationPermission,
   shownNotifications,
@@ -123,6 +124,16 @@ describePlatform('android', () => {
 
     expect(request.content.sound).toBe(true);
     expect(logError).toHaveBeenCalledWith('create the notification channels', error);
+  });
+
+  it('sounds when the app has reached the limit of shown notifications', async () => {
+    for (let index = 0; index < MAX_ANDROID_NOTIFICATION_COUNT; index += 1) {
+      await showNotification({ id: `silent-${index}`, sound: null });
+    }
+
+    await showNotification({ id: 'critical', sound: 'critical' });
+
+    expect(soundedIds).toEqual(['critical']);
   });
 
   describe('a second sound within a second', () => {

@@ -5,6 +5,7 @@ import type { ReportError, Unsubscribe } from '../../lib/system/events';
 import { createAndroidChannels } from './androidChannels';
 import type { ChannelId } from './androidChannels';
 import { AndroidSoundLimiter } from './AndroidSoundLimiter';
+import { dismissExcessNotifications } from './dismissExcessNotifications';
 import { getIosPresentation } from './iosPresentation';
 
 // A silent notification stays silent: its own content has no sound.
@@ -19,7 +20,7 @@ export class NativeNotifier implements Notifier {
   private readonly channelCreation: Promise<void> | undefined;
   private readonly soundLimiter = new AndroidSoundLimiter();
 
-  constructor(logError: ReportError) {
+  constructor(private readonly logError: ReportError) {
     // Without a handler, both platforms discard a notification that arrives in the foreground.
     Notifications.setNotificationHandler({
       handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
@@ -45,6 +46,9 @@ export class NativeNotifier implements Notifier {
     }
     await this.channelCreation;
     if (sound !== null) {
+      await dismissExcessNotifications().catch((error) =>
+        this.logError('dismiss excess notifications', error),
+      );
       await this.soundLimiter.waitUntilAudible(sound);
     }
     const channelId: ChannelId = sound ?? 'silent';
