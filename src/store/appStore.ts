@@ -16,6 +16,8 @@ export interface AppState {
   settings: Settings;
   draft: Draft;
   connectivity: ConnectivityStatus;
+  /** Whether the last feed pull succeeded and the network has stayed up since. */
+  isCaughtUp: boolean;
   meshStatus: MeshStatus;
   permissions: Permissions;
   restrictions: SystemRestrictions | null;
@@ -43,6 +45,7 @@ export function createAppStore(engine: Engine): StoreApi<AppState> {
       settings: mirrorValue('settings', engine.settings),
       draft: mirrorValue('draft', engine.draft),
       connectivity: mirrorValue('connectivity', engine.connectivity.status),
+      isCaughtUp: mirrorValue('isCaughtUp', engine.onlineSync.isCaughtUp),
       meshStatus: mirrorValue('meshStatus', engine.meshController.status),
       permissions: mirrorValue('permissions', engine.deviceAccess.permissions),
       restrictions: mirrorValue('restrictions', engine.deviceAccess.restrictions),

@@ -3,9 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Radar from 'lucide-react-native/icons/radar';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
-import { useServices } from '../../bootstrap/ServicesProvider';
 import { formatTimestamp } from '../../components/time/formatTime';
 import { EmptyState } from '../../components/ui';
 import { colors } from '../../design-system';
@@ -17,11 +15,7 @@ const NO_ALERTS_TITLE = 'No active alerts in your area.';
 export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boolean }): ReactElement {
   const { isConnecting, lastContactAtMs, mode } = useAppStore((state) => state.connectivity);
   const isMeshOff = useAppStore((state) => state.meshStatus.state === 'unavailable');
-  const { onlineSync } = useServices();
-  const isCaughtUp = useSyncExternalStore(
-    (listener) => onlineSync.isCaughtUp.onChange(listener),
-    () => onlineSync.isCaughtUp.getValue(),
-  );
+  const isCaughtUp = useAppStore((state) => state.isCaughtUp);
   const lastCheck = useTime((nowMs) =>
     lastContactAtMs === null
       ? 'Not checked online yet.'
