@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/lib/system/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
 import { listOfferedIds, listSoundedIds, listVisibleIds } from '../engine/deviceQueries';
 import { formatTimestamp, VALID_DRAFT } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';
@@ -77,6 +77,32 @@ describe('a wrong clock', () => {
 
     expect(listVisibleIds(device)).toEqual([alert.id]);
   });
+
+  it('keeps an alert active when the OS moves it forward by years', async () => {
+    const device = await world.launchOfflineDevice();
+    device.clockErrorMs = -3_650 * DAY_MS;
+    await world.receiveFromMesh(device, alert);
+
+    device.clockErrorMs = 0;
+    device.networkMonitor.setValue(true);
+    await world.clock.advanceBy(MINUTE_MS);
+
+    expect(listVisibleIds(device)).toEqual([alert.id]);
+  });
+});
+
+it('does not take the time from a response that waited while the app was suspended', async () => {
+  const device = await world.launchDevice();
+  const handleRequest = world.server.handleRequest.bind(world.server);
+  jest.spyOn(world.server, 'handleRequest').mockImplementationOnce((request) => {
+    // Time passes while no timer runs.
+    device.clockErrorMs = 7 * HOUR_MS;
+    return handleRequest(request);
+  });
+
+  await device.engine.onlineSync.pullFeed();
+
+  expect(device.engine.settings.getValue().clockOffsetMs).toBe(0);
 });
 
 describe('an alert dated in the future', () => {

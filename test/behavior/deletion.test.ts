@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/lib/system/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
 import { hashMeshItem } from '../../src/lib/crypto/canonicalJson';
 import { listHistoryIds, listNotifiedIds, listSoundedIds } from '../engine/deviceQueries';
 import { VALID_DRAFT } from '../engine/engineFixtures';
@@ -74,6 +74,48 @@ it('does not revive a cancelled alert that arrives after "Clear history"', async
   await world.publishAlert(alert);
 
   expect(device.getReceivedAlert(alert.id).state).toBe('cancelled');
+});
+
+describe('"Clear history" while the clock is a day ahead', () => {
+  async function clearHistoryWithFastClock(device) {
+    device.networkMonitor.setValue(false);
+    device.clockErrorMs = DAY_MS;
+    await world.clock.advanceBy(MINUTE_MS);
+    device.engine.history.clearHistory();
+    device.networkMonitor.setValue(true);
+    await world.waitUntilSettled();
+  }
+
+  it('does not let an alert that seemed expired sound again', async () => {
+    const device = await world.launchDevice();
+    await world.publishAlert(alert);
+
+    await clearHistoryWithFastClock(device);
+
+    expect(listSoundedIds(device)).toEqual([alert.id]);
+  });
+
+  it('keeps the tombstones that seem expired', async () => {
+    const device = await world.launchDevice();
+    const otherAlert = createSignedAlert();
+    await world.publishAlert(alert);
+    await world.publishAlert(otherAlert);
+    device.engine.history.deleteAlert(alert.id);
+
+    await clearHistoryWithFastClock(device);
+
+    expect(listHistoryIds(device)).not.toContain(alert.id);
+  });
+
+  it('keeps a cancellation that seems expired', async () => {
+    const device = await world.launchOfflineDevice();
+    await world.receiveFromMesh(device, createSignedCancellation(alert));
+    world.server.storeAlert(alert);
+
+    await clearHistoryWithFastClock(device);
+
+    expect(device.getReceivedAlert(alert.id).state).toBe('cancelled');
+  });
 });
 
 describe("an issuer's own alert", () => {

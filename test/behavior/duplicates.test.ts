@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../src/lib/system/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
 import { listNotifiedIds, listSoundedIds } from '../engine/deviceQueries';
 import { formatTimestamp } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';
@@ -104,5 +104,34 @@ describe('two verified alerts with the same id', () => {
     await world.receiveFromMesh(device, secondAlert);
 
     expect(device.getReceivedAlert(firstAlert.id).alert.title).toBe('Second');
+  });
+
+  async function launchDeviceThatPulledTheSecond() {
+    const device = await world.launchDevice();
+    await world.publishIssuerKey(otherIssuer.issuerKey);
+    world.server.storeAlert(secondAlert);
+    await world.receiveFromMesh(device, firstAlert);
+    await device.engine.onlineSync.pullFeed();
+    return device;
+  }
+
+  it("pulls the second again when the first one's key is revoked later", async () => {
+    const device = await launchDeviceThatPulledTheSecond();
+    await world.restartDevice(device);
+
+    await world.publishIssuerKey(createRevocation(otherIssuer));
+    await world.clock.advanceBy(20 * SECOND_MS);
+
+    expect(device.notifier.history.at(-1)).toMatchObject({ title: 'Second', sound: 'high' });
+  });
+
+  it('advances the feed cursor past the second once it has expired', async () => {
+    const device = await launchDeviceThatPulledTheSecond();
+    await world.clock.advanceBy(6 * HOUR_MS);
+
+    await device.engine.onlineSync.pullFeed();
+    await device.engine.onlineSync.pullFeed();
+
+    expect(world.server.getLastCursor()).toBe(1);
   });
 });

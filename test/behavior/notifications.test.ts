@@ -9,7 +9,7 @@ import {
 } from '../engine/deviceQueries';
 import { formatTimestamp } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';
-import { createSignedAlert } from '../signedFixtures';
+import { createSignedAlert, createSignedCancellation } from '../signedFixtures';
 
 let world: TestWorld;
 
@@ -57,6 +57,18 @@ it('retries within a minute when the notifier fails', async () => {
   await world.clock.advanceBy(MINUTE_MS);
 
   expect(listSoundedIds(device)).toEqual([alert.id]);
+});
+
+it('retries a "Cancelled" notification within a minute when the notifier fails', async () => {
+  const device = await world.launchDevice();
+  await world.publishAlert(alert);
+  await world.clock.advanceBy(MINUTE_MS);
+  jest.spyOn(device.notifier, 'showNotification').mockRejectedValueOnce(new Error('notifier failed'));
+
+  await world.publishAlert(createSignedCancellation(alert));
+  await world.clock.advanceBy(MINUTE_MS);
+
+  expect(device.notifier.history.at(-1).title).toBe(`Cancelled: ${alert.title}`);
 });
 
 it('sounds a test alarm without storing or relaying anything', async () => {

@@ -73,6 +73,20 @@ describe('a database that cannot be written', () => {
   });
 });
 
+it('requests an alert from the mesh again after a database read failed', async () => {
+  const sender = await world.launchDevice();
+  const receiver = await world.launchOfflineDevice();
+  await world.publishAlert(alert);
+  jest.spyOn(receiver.engine.tombstones, 'findTombstone').mockImplementationOnce(() => {
+    throw new Error('disk I/O error');
+  });
+
+  world.setInRange(sender, receiver);
+  await world.clock.advanceBy(15 * MINUTE_MS);
+
+  expect(listSoundedIds(receiver)).toEqual([alert.id]);
+});
+
 describe('settings', () => {
   it('have safe defaults', async () => {
     const device = await world.launchDevice();

@@ -1,4 +1,5 @@
 import type { Alert, IssuerKey } from '../../src/lib/alerts/alert';
+import { isIdenticalRecord } from '../../src/lib/alerts/validation';
 import type { Clock } from '../../src/lib/system/Clock';
 import { MINUTE_MS } from '../../src/lib/system/durations';
 import { DEFAULT_ISSUER, signIssuerKey } from '../signedFixtures';
@@ -61,6 +62,11 @@ export class FakeServer {
 
   countRequests(route: string): number {
     return this.requests.filter((request) => request.route === route).length;
+  }
+
+  /** The number of feed alerts before the cursor of the last pull. */
+  getLastCursor(): number {
+    return Date.parse(this.requests.findLast(({ route }) => route === 'GET /alerts')?.since ?? '');
   }
 
   handleRequest(request: FakeRequest): FakeResponse | 'timeout' {
@@ -134,8 +140,11 @@ export class FakeServer {
     if (Date.parse(alert.issuedAt) > this.clock.getTimeMs() + MAX_FUTURE_DATING_MS) {
       return { status: 422, data: { message: "This phone's clock is wrong." } };
     }
-    if (this.feed.some(({ id }) => id === alert.id)) {
-      return { status: 200 };
+    const storedAlert = this.feed.find(({ id }) => id === alert.id);
+    if (storedAlert) {
+      return isIdenticalRecord(storedAlert, alert)
+        ? { status: 200 }
+        : { status: 409, data: { message: 'Another alert has this id.' } };
     }
     this.publishAlert(alert);
     return { status: 201 };

@@ -34,7 +34,7 @@ export class AlertHistory {
     this.removeAlerts(
       alertStore.findAlerts(
         alertRepository.listClearableIds(),
-        ({ alert, state }) => alert.cancelsId === null || state === 'expired',
+        (stored) => stored.alert.cancelsId === null || this.isCertainlyExpired(stored),
       ),
     );
   }
@@ -63,14 +63,18 @@ export class AlertHistory {
     alertStore.commitChanges();
 
     // A forgery gets no tombstone, which would block the genuine alert with the same id.
-    const nowMs = serverClock.getTimeMs();
-    const unexpiredVerifiedAlerts = deletedAlerts.filter(
-      ({ alert, verification }) => verification === 'verified' && Date.parse(alert.expiresAt) > nowMs,
+    const tombstonedAlerts = deletedAlerts.filter(
+      (stored) => stored.verification === 'verified' && !this.isCertainlyExpired(stored),
     );
     alertStore.deleteAlerts(deletedAlerts, () => {
-      tombstones.deleteExpiredTombstones(nowMs);
-      unexpiredVerifiedAlerts.forEach((stored) => tombstones.saveTombstone(stored));
+      tombstones.deleteExpiredTombstones(serverClock.getConfirmedTimeMs());
+      tombstonedAlerts.forEach((stored) => tombstones.saveTombstone(stored));
     });
+  }
+
+  /** `state` is not enough: a clock that is ahead expires an alert that can still arrive again. */
+  private isCertainlyExpired({ alert }: ReceivedAlert): boolean {
+    return Date.parse(alert.expiresAt) <= this.options.serverClock.getConfirmedTimeMs();
   }
 
   private isNeededByIssuer({ alert, isOwn, state, uploadState, verification }: ReceivedAlert): boolean {

@@ -20,6 +20,9 @@ export interface AlertSource {
   isOwn?: boolean;
 }
 
+/** `idTaken`: verified, but another verified alert has its id. It is accepted if that alert's key is revoked. */
+type AlertOutcome = IngestionOutcome | 'idTaken';
+
 export const ONLINE_SOURCE: AlertSource = { via: 'online', hops: 0 };
 
 interface AlertIngestionOptions {
@@ -36,13 +39,29 @@ function isFromServer({ via, isOwn }: AlertSource): boolean {
   return via === 'online' && !isOwn;
 }
 
+/**
+ * What a copy from the server proves. The server refuses future-dated alerts, so one that seemed future-dated on
+ * arrival met a clock that was behind, and gets its full lifetime back.
+ */
+function getServerConfirmedFields({ alert, expiresAtMs }: ReceivedAlert): Partial<ReceivedAlert> {
+  const signedExpiryMs = Date.parse(alert.expiresAt);
+  return {
+    uploadState: 'uploaded',
+    uploadFailureMessage: null,
+    ...(expiresAtMs < signedExpiryMs && {
+      receivedAtMs: Date.parse(alert.issuedAt),
+      expiresAtMs: signedExpiryMs,
+    }),
+  };
+}
+
 /** The one path into the store, whether an alert is pushed, pulled, relayed or sent from this phone. */
 export class AlertIngestion {
   readonly events = createNanoEvents<{ unknownKey: () => void }>();
 
   constructor(private readonly options: AlertIngestionOptions) {}
 
-  ingestAlert(input: unknown, source: AlertSource, commitOptions?: CommitOptions): IngestionOutcome {
+  ingestAlert(input: unknown, source: AlertSource, commitOptions?: CommitOptions): AlertOutcome {
     const { alertStore, history, invalidSignatureCounter, keyRing } = this.options;
     const alert = parseAlert(input);
     const outcome = alert ? this.stageAlert(alert, source) : 'invalid';
@@ -59,12 +78,11 @@ export class AlertIngestion {
     return outcome;
   }
 
-  private stageAlert(alert: Alert, source: AlertSource): IngestionOutcome {
+  private stageAlert(alert: Alert, source: AlertSource): AlertOutcome {
     const { alertStore, keyRing, tombstones } = this.options;
     const stored = alertStore.getAlert(alert.id);
     if (stored && isIdenticalRecord(stored.alert, alert)) {
-      this.stageDuplicate(stored, source);
-      return stored.verification === 'verified' ? 'duplicate' : stored.verification;
+      return this.stageIdenticalCopy(stored, source);
     }
     const hash = hashMeshItem(alert);
     const tombstone = tombstones.findTombstone(alert.id);
@@ -79,7 +97,10 @@ export class AlertIngestion {
     const isIdTaken =
       stored?.verification === 'verified' || (tombstone && !keyRing.isRevoked(tombstone.keyId));
     if (isIdTaken) {
-      return verification === 'unknownKey' ? 'invalid' : 'duplicate';
+      // An altered copy can name any key id.
+      return ({ verified: 'idTaken', revokedKey: 'revokedKey', unknownKey: 'invalid' } as const)[
+        verification
+      ];
     }
     if (verification === 'verified' || !stored) {
       this.stageNewAlert(alert, hash, verification, source);
@@ -109,15 +130,25 @@ export class AlertIngestion {
     });
   }
 
-  private stageDuplicate(stored: ReceivedAlert, source: AlertSource): void {
-    const hasFewerHops = source.hops < stored.hops;
-    const provesUpload = isFromServer(source) && stored.uploadState !== 'uploaded';
-    if (hasFewerHops || provesUpload) {
-      this.options.alertStore.stageAlert({
-        ...stored,
-        ...(hasFewerHops && { hops: source.hops, via: source.via }),
-        ...(provesUpload && { uploadState: 'uploaded', uploadFailureMessage: null }),
-      });
+  private stageIdenticalCopy(stored: ReceivedAlert, source: AlertSource): AlertOutcome {
+    const { keyRing, lifecycle } = this.options;
+    // A feed pull adds keys before it re-checks the store, and a cancellation must verify before its target.
+    const verification =
+      stored.verification === 'unknownKey' ? keyRing.verifyAlert(stored.alert) : stored.verification;
+    if (verification === 'invalid') {
+      return 'invalid';
     }
+    const changes: Partial<ReceivedAlert> = {
+      verification,
+      ...(source.hops < stored.hops && { hops: source.hops, via: source.via }),
+      ...(isFromServer(source) && getServerConfirmedFields(stored)),
+    };
+    if (Object.entries(changes).some(([field, value]) => stored[field as keyof ReceivedAlert] !== value)) {
+      lifecycle.stageAlert({ ...stored, ...changes });
+    }
+    if (stored.verification === 'verified') {
+      return 'duplicate';
+    }
+    return verification === 'verified' ? 'accepted' : verification;
   }
 }

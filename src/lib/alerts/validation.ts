@@ -5,6 +5,9 @@ import type { Alert, IssuerKey } from './alert';
 
 export const MAX_ALERT_LIFETIME_MS = 72 * HOUR_MS;
 
+/** How many records a loop may parse, without verifying them, before it yields to the event loop. */
+export const VALIDATIONS_PER_YIELD = 100;
+
 /** Control characters other than line feed. With the `u` flag, the last range matches unpaired surrogates only. */
 export const FORBIDDEN_CHARACTER_PATTERN = /[\0-\t\v-\x1f\x7f-\x9f\ud800-\udfff]/u;
 

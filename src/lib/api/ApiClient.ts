@@ -32,8 +32,9 @@ export class ApiClient {
   }
 
   async signIn(request: SignInRequest): Promise<SignInResponse> {
+    const startedAtMs = this.clock.getTimeMs();
     const response = await this.sendRequest((options) => operations.signIn(request, options));
-    this.recordServerTime(response);
+    this.recordServerTime(response, startedAtMs);
     return response.data;
   }
 
@@ -54,6 +55,7 @@ export class ApiClient {
   }
 
   async fetchFeedPage(since: string | undefined): Promise<FeedPage> {
+    const startedAtMs = this.clock.getTimeMs();
     const response = await this.sendRequest(
       (options) => operations.listAlerts({ since }, options),
       DOWNLOAD_TIMEOUT_MS,
@@ -62,7 +64,7 @@ export class ApiClient {
     if (!Array.isArray(response.data) || typeof nextSince !== 'string') {
       throw new ApiError('GET /alerts returned no array or no Next-Since header');
     }
-    this.recordServerTime(response);
+    this.recordServerTime(response, startedAtMs);
     return {
       alerts: response.data,
       nextSince,
@@ -99,10 +101,10 @@ export class ApiClient {
     }
   }
 
-  private recordServerTime(response: AxiosResponse): void {
+  private recordServerTime(response: AxiosResponse, requestStartedAtMs: number): void {
     const serverTimeMs = Date.parse(String(response.headers.date));
     if (!Number.isNaN(serverTimeMs)) {
-      this.serverClock.recordServerTime(serverTimeMs);
+      this.serverClock.recordServerTime(serverTimeMs, this.clock.getTimeMs() - requestStartedAtMs);
     }
   }
 }

@@ -3,6 +3,7 @@ import type { AlertLifecycle } from '../alerts/AlertLifecycle';
 import type { AlertRepository } from '../alerts/AlertRepository';
 import { AlertBatch } from '../alerts/AlertStore';
 import type { AlertStore } from '../alerts/AlertStore';
+import { parseIssuerKey, VALIDATIONS_PER_YIELD } from '../alerts/validation';
 import type { Counter } from '../db/Counter';
 import type { IngestionOutcome } from '../mesh/MeshInventory';
 import type { Clock } from '../system/Clock';
@@ -31,11 +32,15 @@ export class KeyIngestion {
 
   /** Leaves `recheckAlerts` to the caller, so that a cancellation signed by a later record still comes first. */
   async addIssuerKeys(inputs: unknown[]): Promise<void> {
-    for (const input of inputs) {
-      if (this.options.keyRing.addKey(input) === 'accepted') {
+    const { clock, keyRing } = this.options;
+    for (const [index, input] of inputs.entries()) {
+      const outcome = keyRing.addKey(input);
+      if (outcome === 'accepted' && parseIssuerKey(input)?.revoked) {
         this.applyRevocations();
       }
-      await this.options.clock.yieldToEventLoop();
+      if (outcome !== 'duplicate' || (index + 1) % VALIDATIONS_PER_YIELD === 0) {
+        await clock.yieldToEventLoop();
+      }
     }
   }
 

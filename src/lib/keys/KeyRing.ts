@@ -20,7 +20,7 @@ interface KeyRingOptions {
 
 /** The issuer key records that the authority has signed. Records never lapse, and a revocation is final. */
 export class KeyRing {
-  readonly events = createNanoEvents<{ change: () => void }>();
+  readonly events = createNanoEvents<{ change: (issuerKey: IssuerKey) => void }>();
   private readonly keys: Map<string, StoredKey>;
 
   constructor(private readonly options: KeyRingOptions) {
@@ -93,6 +93,6 @@ export class KeyRing {
         .onConflictDoUpdate({ target: issuerKeys.keyId, set: row })
         .run();
     });
-    this.events.emit('change');
+    this.events.emit('change', issuerKey);
   }
 }

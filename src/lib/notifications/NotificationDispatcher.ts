@@ -24,6 +24,8 @@ interface NotificationDispatcherOptions {
  */
 export class NotificationDispatcher {
   private idsShownAtStart = new Set<string>();
+  /** The alerts whose update is running or has failed. */
+  private readonly outdatedAlertIds = new Set<string>();
   private lastTask: Promise<void> = Promise.resolve();
 
   constructor(private readonly options: NotificationDispatcherOptions) {}
@@ -40,7 +42,9 @@ export class NotificationDispatcher {
 
   /** Shows the notifications that a killed process or a failing notifier left out. */
   dispatchPending(): void {
-    this.enqueueUpdates(this.options.alertStore.listActiveAlerts(), new AlertBatch());
+    const { alertStore } = this.options;
+    const receivedAlerts = [...alertStore.listActiveAlerts(), ...alertStore.getAlerts(this.outdatedAlertIds)];
+    this.enqueueUpdates(receivedAlerts, new AlertBatch());
   }
 
   /** A background task awaits this, because the OS can suspend the process when the task ends. */
@@ -70,7 +74,11 @@ export class NotificationDispatcher {
       .map(({ alert }) => alert)
       .sort(compareAlertPriority);
     for (const { id } of outdatedAlerts) {
-      this.enqueueTask(`notify alert ${id}`, () => this.updateNotification(id, batch));
+      this.enqueueTask(`notify alert ${id}`, async () => {
+        this.outdatedAlertIds.add(id);
+        await this.updateNotification(id, batch);
+        this.outdatedAlertIds.delete(id);
+      });
     }
   }
 

@@ -8,10 +8,14 @@ import type { KeyIngestion } from '../keys/KeyIngestion';
 import type { KeyRing } from '../keys/KeyRing';
 import type { IngestionOutcome, InventorySnapshot, MeshInventory } from '../mesh/MeshInventory';
 import type { Settings } from '../settings/settings';
+import type { ErrorReporter } from '../system/ErrorReporter';
 import type { Unsubscribe } from '../system/events';
 import type { ReadonlyValue } from '../system/ObservableValue';
 import type { ServerClock } from '../system/ServerClock';
 import { buildInventorySnapshot, isSameSnapshot } from './inventorySnapshot';
+
+/** The one outcome after which `MeshRelay` requests the same item again. */
+const RETRY_OUTCOME = 'unknownKey';
 
 interface StoredInventoryOptions {
   alertStore: AlertStore;
@@ -23,6 +27,7 @@ interface StoredInventoryOptions {
   relayedAlertCounter: Counter;
   settings: ReadonlyValue<Settings>;
   serverClock: ServerClock;
+  errors: ErrorReporter;
 }
 
 /** Presents the stored alerts and keys to `MeshRelay`. */
@@ -76,11 +81,20 @@ export class StoredInventory implements MeshInventory {
   }
 
   async ingestAlert(alert: unknown, hops: number): Promise<IngestionOutcome> {
-    return this.options.alertIngestion.ingestAlert(alert, { via: 'mesh', hops });
+    try {
+      const outcome = this.options.alertIngestion.ingestAlert(alert, { via: 'mesh', hops });
+      return outcome === 'idTaken' ? RETRY_OUTCOME : outcome;
+    } catch (error) {
+      this.options.errors.logError('ingest an alert from the mesh', error);
+      return RETRY_OUTCOME;
+    }
   }
 
   ingestIssuerKey(issuerKey: unknown): Promise<IngestionOutcome> {
-    return this.options.keyIngestion.ingestIssuerKey(issuerKey);
+    return this.options.keyIngestion.ingestIssuerKey(issuerKey).catch((error: unknown) => {
+      this.options.errors.logError('ingest a key from the mesh', error);
+      return RETRY_OUTCOME;
+    });
   }
 
   recordRelay(alertId: string): void {

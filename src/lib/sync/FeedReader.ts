@@ -5,7 +5,7 @@ import { ONLINE_SOURCE } from '../alerts/AlertIngestion';
 import type { AlertIngestion } from '../alerts/AlertIngestion';
 import { AlertBatch } from '../alerts/AlertStore';
 import type { AlertStore } from '../alerts/AlertStore';
-import { parseAlert, parseIssuerKey } from '../alerts/validation';
+import { parseAlert, parseIssuerKey, VALIDATIONS_PER_YIELD } from '../alerts/validation';
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import { cursors } from '../db/schema';
@@ -14,9 +14,8 @@ import type { KeyIngestion } from '../keys/KeyIngestion';
 import type { KeyRefreshSchedule } from '../keys/KeyRefreshSchedule';
 import type { KeyRing } from '../keys/KeyRing';
 import type { Clock } from '../system/Clock';
+import type { ServerClock } from '../system/ServerClock';
 import type { Connectivity } from './Connectivity';
-
-const VALIDATIONS_PER_YIELD = 100;
 
 interface FeedReaderOptions {
   api: ApiClient;
@@ -27,6 +26,7 @@ interface FeedReaderOptions {
   keyIngestion: KeyIngestion;
   connectivity: Connectivity;
   clock: Clock;
+  serverClock: ServerClock;
 }
 
 interface FeedDownload {
@@ -42,7 +42,7 @@ export class FeedReader {
 
   /** Resolves with whether the phone has caught up with the server. Rejects if the first page fails. */
   async readFeed(keyRefreshSchedule: KeyRefreshSchedule): Promise<boolean> {
-    const { alertIngestion, alertStore, api, clock, keyIngestion, keyRing } = this.options;
+    const { alertStore, api, keyIngestion, keyRing } = this.options;
     const { alerts, nextSince, isComplete } = await this.downloadPages();
     const usedKeyIds = new Set(alerts.map(({ keyId }) => keyId));
     const hasUnknownKey = (): boolean => [...usedKeyIds].some((keyId) => !keyRing.getKey(keyId));
@@ -59,18 +59,28 @@ export class FeedReader {
     await keyIngestion.addIssuerKeys(
       issuerKeys.filter((key) => usedKeyIds.has(parseIssuerKey(key)?.keyId ?? '')),
     );
-    for (const alert of alerts.sort(compareAlertPriority)) {
-      alertIngestion.ingestAlert(alert, ONLINE_SOURCE, { batch });
-      await clock.yieldToEventLoop();
-    }
+    const hasIdConflict = await this.ingestAlerts(alerts, batch);
     await keyIngestion.recheckAlerts(batch);
-    // The store keeps few alerts with an unknown key, so they stay ahead of the cursor until their keys arrive.
-    if (nextSince !== undefined && (Array.isArray(keyResult) || !hasUnknownKey())) {
+    // Alerts that the store may lack stay ahead of the cursor. It keeps only the newest ones with an unknown key.
+    const isAwaitingKeys = !Array.isArray(keyResult) && hasUnknownKey();
+    if (nextSince !== undefined && !isAwaitingKeys && !hasIdConflict) {
       alertStore.commitChanges({ batch, writeInTransaction: () => this.saveCursor(nextSince) });
     }
     await keyIngestion.addIssuerKeys(issuerKeys);
     await keyIngestion.recheckAlerts(batch);
     return isComplete && keyResult !== 'failed';
+  }
+
+  /** Resolves with whether an unexpired alert was refused because another verified alert has its id. */
+  private async ingestAlerts(alerts: Alert[], batch: AlertBatch): Promise<boolean> {
+    const { alertIngestion, clock, serverClock } = this.options;
+    let hasIdConflict = false;
+    for (const alert of alerts.sort(compareAlertPriority)) {
+      const outcome = alertIngestion.ingestAlert(alert, ONLINE_SOURCE, { batch });
+      hasIdConflict ||= outcome === 'idTaken' && Date.parse(alert.expiresAt) > serverClock.getTimeMs();
+      await clock.yieldToEventLoop();
+    }
+    return hasIdConflict;
   }
 
   private async downloadPages(): Promise<FeedDownload> {

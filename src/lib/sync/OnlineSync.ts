@@ -3,6 +3,7 @@ import type { AlertIngestion } from '../alerts/AlertIngestion';
 import { ApiError } from '../api/ApiError';
 import type { KeyIngestion } from '../keys/KeyIngestion';
 import { KeyRefreshSchedule } from '../keys/KeyRefreshSchedule';
+import type { KeyRing } from '../keys/KeyRing';
 import type { SettingsValue } from '../settings/settings';
 import type { Clock } from '../system/Clock';
 import { SECOND_MS } from '../system/durations';
@@ -24,6 +25,7 @@ interface OnlineSyncOptions {
   feedReader: FeedReader;
   pushChannel: PushChannel;
   alertIngestion: AlertIngestion;
+  keyRing: KeyRing;
   keyIngestion: KeyIngestion;
   connectivity: Connectivity;
   networkMonitor: NetworkMonitor;
@@ -51,7 +53,8 @@ export class OnlineSync {
   }
 
   start(): void {
-    const { alertIngestion, connectivity, errors, keyIngestion, networkMonitor, pushChannel } = this.options;
+    const { alertIngestion, connectivity, errors, keyIngestion, keyRing, networkMonitor, pushChannel } =
+      this.options;
     pushChannel.onAlert((alert) => {
       connectivity.recordContact();
       alertIngestion.ingestAlert(alert, ONLINE_SOURCE);
@@ -64,6 +67,12 @@ export class OnlineSync {
     pushChannel.onHeartbeat(() => connectivity.recordContact());
     pushChannel.onSubscriptionChange((isSubscribed) => this.handleSubscriptionChange(isSubscribed));
     alertIngestion.events.on('unknownKey', () => this.keyRefreshSchedule.reportUnknownKey());
+    keyRing.events.on('change', ({ revoked }) => {
+      // A revocation frees the ids of the key's alerts for alerts that the feed still holds.
+      if (revoked) {
+        this.schedulePull(PULL_AFTER_PUSH_DELAY_MS);
+      }
+    });
     networkMonitor.onChange((hasNetwork) => this.handleNetworkState(hasNetwork));
     errors.logRejection('connect to the server', this.reconnect());
   }
@@ -137,7 +146,7 @@ export class OnlineSync {
     if (!isCaughtUp || !this.isSubscribed) {
       this.schedulePull(POLL_INTERVAL_MS);
     }
-    this.isCaughtUp.setValue(isCaughtUp);
+    this.isCaughtUp.setValue(isCaughtUp && this.hasNetwork);
     return isCaughtUp;
   }
 }
