@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../../src/lib/system/durations';
 import { runBackgroundSync } from '../../src/lib/engine/startEngine';
+import { HOUR_MS } from '../../src/lib/system/durations';
 import { listSoundedIds } from '../engine/deviceQueries';
 import { VALID_DRAFT } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';

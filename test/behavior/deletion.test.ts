@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
 import { hashMeshItem } from '../../src/lib/crypto/canonicalJson';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
 import { listHistoryIds, listNotifiedIds, listSoundedIds } from '../engine/deviceQueries';
 import { VALID_DRAFT } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';

@@ -174,14 +174,21 @@ describe('a batch over several pages', () => {
     expect(listNotifiedIds(device)).toEqual([]);
   });
 
-  it('is silent for an alert whose key was revoked while the phone was offline', async () => {
-    const device = await world.launchOfflineDevice();
-    await world.publishAlert(createSignedAlert());
-    await world.publishIssuerKey(createRevocation());
+  it.each([
+    ['before', true],
+    ['after', false],
+  ])(
+    'is silent for an alert whose key was revoked, if push subscribes %s the pull',
+    async (_order, isPushResponding) => {
+      const device = await world.launchOfflineDevice();
+      world.server.isPushResponding = isPushResponding;
+      await world.publishAlert(createSignedAlert());
+      await world.publishIssuerKey(createRevocation());
 
-    device.networkMonitor.setValue(true);
-    await world.waitUntilSettled();
+      device.networkMonitor.setValue(true);
+      await world.waitUntilSettled();
 
-    expect(listNotifiedIds(device)).toEqual([]);
-  });
+      expect(listNotifiedIds(device)).toEqual([]);
+    },
+  );
 });

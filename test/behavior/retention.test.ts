@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../../src/lib/system/durations';
 import { MAX_STORED_ALERT_COUNT, MAX_UNKNOWN_KEY_ALERT_COUNT } from '../../src/lib/alerts/AlertHistory';
+import { HOUR_MS } from '../../src/lib/system/durations';
 import { listHistoryIds } from '../engine/deviceQueries';
 import { createReceivedAlert } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
 import { EMPTY_DRAFT } from '../../src/lib/issuer/draft';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/system/durations';
 import { listSoundedIds } from '../engine/deviceQueries';
 import { formatTimestamp, VALID_DRAFT } from '../engine/engineFixtures';
 import { TestWorld } from '../engine/TestWorld';

@@ -1,10 +1,9 @@
-import { TestDatabase } from '../../../test/engine/TestDatabase';
-import { AlertRepository } from './AlertRepository';
-import { HOUR_MS } from '../system/durations';
-import { listHistoryIds } from '../../../test/engine/deviceQueries';
 import { createReceivedAlert, formatTimestamp } from '../../../test/engine/engineFixtures';
+import { TestDatabase } from '../../../test/engine/TestDatabase';
 import { createSignedAlert } from '../../../test/signedFixtures';
 import { START_TIME_MS } from '../../../test/VirtualClock';
+import { HOUR_MS } from '../system/durations';
+import { AlertRepository } from './AlertRepository';
 
 const ALERT_FIELDS = [
   { title: 'Évacuation du quartier', category: 'fire', severity: 'critical', issuedAt: formatTimestamp(0) },

@@ -133,11 +133,11 @@ export class AlertRepository {
 
   /** Unverified, then expired, then cancelled alerts, each oldest first. Never an own alert that awaits upload. */
   listPrunableIds(maxRowCount: number): string[] {
-    const isUploadOver = or(eq(alerts.isOwn, false), ne(alerts.uploadState, 'queued'));
+    const isUploadSettled = or(eq(alerts.isOwn, false), ne(alerts.uploadState, 'queued'));
     const conditions = [
       inArray(alerts.verification, ['unknownKey', 'revokedKey']),
-      and(eq(alerts.state, 'expired'), isUploadOver),
-      and(eq(alerts.state, 'cancelled'), isUploadOver),
+      and(eq(alerts.state, 'expired'), isUploadSettled),
+      and(eq(alerts.state, 'cancelled'), isUploadSettled),
     ];
     const prunableIds = conditions.flatMap((condition) =>
       listIds(this.prepareIdQuery(condition, [asc(alerts.expiresAtMs)], maxRowCount)),

@@ -1,7 +1,7 @@
-import { buildAlertLists } from './alertLists';
-import { HOUR_MS } from '../system/durations';
 import { createReceivedAlert, formatTimestamp } from '../../../test/engine/engineFixtures';
 import { createSignedAlert } from '../../../test/signedFixtures';
+import { HOUR_MS } from '../system/durations';
+import { buildAlertLists } from './alertLists';
 
 it('sorts by severity, then newest first', () => {
   const alerts = [

@@ -29,7 +29,7 @@ export interface AlertServices {
 export function createAlertServices(context: EngineContext): AlertServices {
   const { database, errors, liveLocation, settings } = context;
   const alertRepository = new AlertRepository(database);
-  const parts = {
+  const baseServices = {
     alertRepository,
     alertStore: new AlertStore(database, alertRepository, errors),
     tombstones: new TombstoneRepository(database),
@@ -37,14 +37,14 @@ export function createAlertServices(context: EngineContext): AlertServices {
     userArea: new UserArea(settings, liveLocation),
     invalidSignatureCounter: new Counter('invalidSignatures', database, errors),
   };
-  const history = new AlertHistory({ ...context, ...parts });
-  const lifecycle = new AlertLifecycle({ ...context, ...parts });
+  const history = new AlertHistory({ ...context, ...baseServices });
+  const lifecycle = new AlertLifecycle({ ...context, ...baseServices });
   return {
-    ...parts,
+    ...baseServices,
     history,
     lifecycle,
-    alertIngestion: new AlertIngestion({ ...context, ...parts, history, lifecycle }),
-    keyIngestion: new KeyIngestion({ ...context, ...parts, lifecycle }),
-    notifications: new NotificationDispatcher({ ...context, ...parts }),
+    alertIngestion: new AlertIngestion({ ...context, ...baseServices, history, lifecycle }),
+    keyIngestion: new KeyIngestion({ ...context, ...baseServices, lifecycle }),
+    notifications: new NotificationDispatcher({ ...context, ...baseServices }),
   };
 }

@@ -30,8 +30,12 @@ export async function createEngine(dependencies: EngineDependencies): Promise<En
   const serverClock = new ServerClock(clock, storage.settings);
   const context: EngineContext = { ...dependencies, ...storage, deviceAccess, errors, serverClock };
 
-  const core = { ...context, ...createAlertServices(context) };
-  const services = { ...core, ...createOnlineServices(core), ...createMeshServices(core) };
+  const alertContext = { ...context, ...createAlertServices(context) };
+  const services = {
+    ...alertContext,
+    ...createOnlineServices(alertContext),
+    ...createMeshServices(alertContext),
+  };
   const connectivity = services.connectivity.status;
   return {
     ...services,

@@ -6,10 +6,10 @@ import type { Engine } from './createEngine';
 /** The work that only the passing of time makes due. */
 function runMaintenance(engine: Engine): void {
   engine.lifecycle.updateActiveAlerts();
-  engine.notifications.dispatchPending();
+  engine.notifications.dispatchPendingNotifications();
   engine.inventory.updateSnapshot();
   engine.locationTracker.updateTracking();
-  engine.peerSightings.forgetOldSightings();
+  engine.peerSightings.pruneSightings();
   // A write a minute, all day, would cost more battery than a statistic is worth.
   if (engine.appStateMonitor.isForeground()) {
     engine.peerSightings.saveSightings();
@@ -63,7 +63,7 @@ export function startEngine(engine: Engine): void {
     void deviceAccess.refresh();
   });
   minuteTimer.restart(MINUTE_MS);
-  engine.peerSightings.forgetOldSightings();
+  engine.peerSightings.pruneSightings();
   appStateMonitor.onChange((isForeground) => {
     if (isForeground) {
       errors.logRejection('resume in the foreground', resumeEngine(engine));

@@ -1,9 +1,9 @@
-import { validateDraft } from './draftValidation';
-import { HOUR_MS, MINUTE_MS } from '../system/durations';
-import { EMPTY_DRAFT } from './draft';
 import { VALID_DRAFT } from '../../../test/engine/engineFixtures';
 import { SAN_FRANCISCO } from '../../../test/signedFixtures';
 import { START_TIME_MS } from '../../../test/VirtualClock';
+import { HOUR_MS, MINUTE_MS } from '../system/durations';
+import { EMPTY_DRAFT } from './draft';
+import { validateDraft } from './draftValidation';
 
 function validateFields(fields) {
   return validateDraft({ ...VALID_DRAFT, ...fields }, START_TIME_MS);

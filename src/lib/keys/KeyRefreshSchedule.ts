@@ -25,8 +25,13 @@ export class KeyRefreshSchedule {
     });
   }
 
-  requestRefresh(): void {
+  /** For a pull that is already running. */
+  markRefreshDue(): void {
     this.isRefreshDue = true;
+  }
+
+  requestRefresh(): void {
+    this.markRefreshDue();
     this.onDue();
   }
 
@@ -39,7 +44,7 @@ export class KeyRefreshSchedule {
   }
 
   /** Calls `fetchKeys` if a refresh is due, and otherwise resolves with null. A rejection leaves it due. */
-  async runIfDue<T>(fetchKeys: () => Promise<T>): Promise<T | null> {
+  async fetchKeysIfDue<T>(fetchKeys: () => Promise<T>): Promise<T | null> {
     if (!this.isRefreshDue) {
       return null;
     }

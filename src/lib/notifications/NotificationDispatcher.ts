@@ -36,12 +36,12 @@ export class NotificationDispatcher {
       this.idsShownAtStart = new Set(await notifier.listShownIds());
     });
     alertStore.events.on('change', (change) => this.handleChange(change));
-    this.dispatchPending();
+    this.dispatchPendingNotifications();
     this.enqueueUpdates(alertStore.getAlerts(alertRepository.listNotifiedIds()), new AlertBatch());
   }
 
   /** Shows the notifications that a killed process or a failing notifier left out. */
-  dispatchPending(): void {
+  dispatchPendingNotifications(): void {
     const { alertStore } = this.options;
     const receivedAlerts = [...alertStore.listActiveAlerts(), ...alertStore.getAlerts(this.outdatedAlertIds)];
     this.enqueueUpdates(receivedAlerts, new AlertBatch());

@@ -36,7 +36,7 @@ export class PeerSightings {
     }
   }
 
-  forgetOldSightings(): void {
+  pruneSightings(): void {
     const nowMs = this.serverClock.getTimeMs();
     for (const { peerId, lastSeenAtMs } of this.sightings.values()) {
       // The absolute value also drops sightings from before the clock was set back.

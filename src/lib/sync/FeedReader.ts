@@ -42,17 +42,11 @@ export class FeedReader {
 
   /** Resolves with whether the phone has caught up with the server. Rejects if the first page fails. */
   async readFeed(keyRefreshSchedule: KeyRefreshSchedule): Promise<boolean> {
-    const { alertStore, api, keyIngestion, keyRing } = this.options;
+    const { alertStore, keyIngestion } = this.options;
     const { alerts, nextSince, isComplete } = await this.downloadPages();
-    const usedKeyIds = new Set(alerts.map(({ keyId }) => keyId));
-    const hasUnknownKey = (): boolean => [...usedKeyIds].some((keyId) => !keyRing.getKey(keyId));
-    if (hasUnknownKey()) {
-      keyRefreshSchedule.reportUnknownKey();
-    }
-    const keyResult = await keyRefreshSchedule
-      .runIfDue(() => api.fetchIssuerKeys())
-      .catch(() => 'failed' as const);
+    const keyResult = await this.downloadKeys(alerts, keyRefreshSchedule);
     const issuerKeys = Array.isArray(keyResult) ? keyResult : [];
+    const usedKeyIds = new Set(alerts.map(({ keyId }) => keyId));
 
     // Each record costs a signature check, so only the ones that these alerts need may delay them.
     const batch = new AlertBatch();
@@ -62,13 +56,30 @@ export class FeedReader {
     const hasIdConflict = await this.ingestAlerts(alerts, batch);
     await keyIngestion.recheckAlerts(batch);
     // Alerts that the store may lack stay ahead of the cursor. It keeps only the newest ones with an unknown key.
-    const isAwaitingKeys = !Array.isArray(keyResult) && hasUnknownKey();
+    const isAwaitingKeys = !Array.isArray(keyResult) && alerts.some((alert) => !this.hasKey(alert));
     if (nextSince !== undefined && !isAwaitingKeys && !hasIdConflict) {
       alertStore.commitChanges({ batch, writeInTransaction: () => this.saveCursor(nextSince) });
     }
     await keyIngestion.addIssuerKeys(issuerKeys);
     await keyIngestion.recheckAlerts(batch);
     return isComplete && keyResult !== 'failed';
+  }
+
+  /** Resolves with null if no refresh is due. */
+  private downloadKeys(alerts: Alert[], schedule: KeyRefreshSchedule): Promise<unknown[] | null | 'failed'> {
+    const { alertStore, api } = this.options;
+    if (alerts.some((alert) => !this.hasKey(alert))) {
+      schedule.reportUnknownKey();
+    }
+    // A phone that missed an alert's push can also have missed the revocation of its key.
+    if (alerts.some((alert) => this.hasKey(alert) && !alertStore.getAlert(alert.id))) {
+      schedule.markRefreshDue();
+    }
+    return schedule.fetchKeysIfDue(() => api.fetchIssuerKeys()).catch(() => 'failed');
+  }
+
+  private hasKey({ keyId }: Alert): boolean {
+    return this.options.keyRing.getKey(keyId) !== undefined;
   }
 
   /** Resolves with whether an unexpired alert was refused because another verified alert has its id. */

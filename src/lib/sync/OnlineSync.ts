@@ -13,6 +13,7 @@ import { ObservableValue } from '../system/ObservableValue';
 import type { RandomSource } from '../system/RandomSource';
 import type { ServerClock } from '../system/ServerClock';
 import { Timer } from '../system/Timer';
+import { applyJitter } from './applyJitter';
 import type { Connectivity } from './Connectivity';
 import type { FeedReader } from './FeedReader';
 import type { PushChannel } from './PushChannel';
@@ -125,7 +126,7 @@ export class OnlineSync {
 
   private schedulePull(maxDelayMs: number): void {
     if (!this.pullTimer.isPending()) {
-      this.pullTimer.restart((maxDelayMs * (1 + this.options.random.generateFraction())) / 2);
+      this.pullTimer.restart(applyJitter(maxDelayMs, this.options.random));
     }
   }
 

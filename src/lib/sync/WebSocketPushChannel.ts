@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { SECOND_MS } from '../system/durations';
 import type { Unsubscribe } from '../system/events';
 import { Timer } from '../system/Timer';
+import { applyJitter } from './applyJitter';
 import type { PushChannel, PushChannelOptions } from './PushChannel';
 
 // Together these detect a dead socket within the 30 s after which the feed counts as unreachable.
@@ -140,8 +141,7 @@ export class WebSocketPushChannel implements PushChannel {
     if (this.isEnabled) {
       const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount, MAX_RECONNECT_DELAY_MS);
       this.failureCount += 1;
-      // The jitter spreads the reconnections of all phones after a server restart.
-      this.reconnectTimer.restart((maxDelayMs * (1 + this.options.random.generateFraction())) / 2);
+      this.reconnectTimer.restart(applyJitter(maxDelayMs, this.options.random));
     }
   }
 
