@@ -1,7 +1,7 @@
 import type { Clock } from '../src/lib/system/Clock';
 import { FakeMeshTransport } from './mesh/FakeMeshTransport';
 
-export const FAKE_MESH_LATENCY_MS = 10;
+const PACKET_LATENCY_MS = 10;
 
 interface FakeLink {
   names: [string, string];
@@ -69,7 +69,7 @@ export class FakeMesh {
 
   private async deliverPacket(senderId: string, receiverId: string, packet: Uint8Array): Promise<boolean> {
     const link = this.findLink(senderId, receiverId);
-    await new Promise<void>((resolve) => this.clock.scheduleTimeout(resolve, FAKE_MESH_LATENCY_MS));
+    await new Promise<void>((resolve) => this.clock.scheduleTimeout(resolve, PACKET_LATENCY_MS));
     if (!link || link !== this.findLink(senderId, receiverId)) return false;
     return link.transports[link.peerIds.indexOf(receiverId)]!.receivePacket(senderId, packet);
   }

@@ -7,7 +7,7 @@ import type { LinkId, MeshTransport, ScanMode } from '../../src/lib/mesh/MeshTra
 import { encodeAlertPacket } from '../../src/lib/mesh/packetCodec';
 
 /** Carries a `FakeMeshTransport`'s packets and decides whom it links with. */
-export interface FakeMedium {
+interface FakeMedium {
   /** The transport became active under a new peer id, or inactive. */
   handleStatusChange(): void;
   /** Resolves with whether the packet arrived. */

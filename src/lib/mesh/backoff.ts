@@ -1,4 +1,4 @@
-export interface Backoff {
+interface Backoff {
   baseDelayMs: number;
   growthFactor: number;
   maxDelayMs: number;

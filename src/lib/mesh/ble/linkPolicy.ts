@@ -23,7 +23,7 @@ export interface LinkRequest {
   isDigestDifferent: boolean;
 }
 
-export type Admission<Link> = { isAdmitted: false } | { isAdmitted: true; replacedLink?: Link };
+type Admission<Link> = { isAdmitted: false } | { isAdmitted: true; replacedLink?: Link };
 
 function filterByDirection<Link extends LinkSummary>(links: Link[], direction: LinkDirection): Link[] {
   return links.filter((link) => link.direction === direction);
