@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { createDraft } from '../acceptance/actions';
 import { expect, SAMPLE_ALERTS, test } from '../harness';
 import type { Phone } from '../harness';
@@ -10,6 +11,13 @@ async function openPreview(phone: Phone): Promise<void> {
   await expect(phone.getButton(/^Area, [A-Z]/)).toBeVisible();
   await phone.getButton('Preview').click();
   await expect(phone.getText('What people will see')).toBeVisible();
+}
+
+async function expectToastAboveFooter(phone: Phone): Promise<void> {
+  const readEdge = (locator: Locator, edge: 'top' | 'bottom'): Promise<number> =>
+    locator.evaluate((element, edgeName) => element.getBoundingClientRect()[edgeName], edge);
+  const footerTop = await readEdge(phone.getButton('Share'), 'top');
+  await expect.poll(() => readEdge(phone.page.getByRole('status'), 'bottom')).toBeLessThan(footerTop);
 }
 
 const RESULTS = [
@@ -31,6 +39,7 @@ for (const { name, setup, toast } of RESULTS) {
 
     await phone.getButton('Send Critical alert').click();
     await expect(phone.page.getByRole('status')).toHaveText(toast);
+    await expectToastAboveFooter(phone);
     await phone.captureScreenshot(`preview-result-${name}`);
   });
 }

@@ -8,6 +8,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, SCREEN_MARGIN, spacing } from '../../design-system';
+import { useToastAnchor } from './Toast';
 
 const GLOW_HEIGHT = 320;
 const FOOTER_FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
@@ -40,6 +41,8 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already includes the bottom inset.
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  useToastAnchor({ bottomInset, footerHeight: footer ? footerHeight : 0 });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -65,7 +68,7 @@ export function Screen({
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer && (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
             <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />
             {footer}

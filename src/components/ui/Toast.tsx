@@ -1,11 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { applyOpacity, colors, playHaptic, radii, SCREEN_MARGIN, sizes, spacing } from '../../design-system';
 import { FadeInView } from './FadeInView';
@@ -18,11 +18,31 @@ interface Toast {
   color: string;
 }
 
-const TOAST_DURATION_MS = 6_000;
-/** Clears a tab bar or a footer with one button. */
-const BOTTOM_OFFSET = sizes.control + spacing.xxl;
+interface ToastAnchor {
+  /** The height of the tab bar or of the bottom safe area. The keyboard covers it. */
+  bottomInset: number;
+  footerHeight: number;
+}
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const TOAST_DURATION_MS = 6_000;
+
+const useToastStore = create<{ toast: Toast | null; anchor: ToastAnchor }>(() => ({
+  toast: null,
+  anchor: { bottomInset: 0, footerHeight: 0 },
+}));
+
+/** Keeps toasts above the calling screen's footer while that screen has the focus. */
+export function useToastAnchor({ bottomInset, footerHeight }: ToastAnchor): void {
+  // The error screen is outside the navigator, where `useFocusEffect` throws.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    const setAnchor = (): void => useToastStore.setState({ anchor: { bottomInset, footerHeight } });
+    if (navigation?.isFocused()) {
+      setAnchor();
+    }
+    return navigation?.addListener('focus', setAnchor);
+  }, [navigation, bottomInset, footerHeight]);
+}
 
 /** Replaces the visible toast, if any. */
 export function showToast({
@@ -45,7 +65,7 @@ function hideToast(): void {
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
+  const { bottomInset, footerHeight } = useToastStore((state) => state.anchor);
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -60,7 +80,10 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.host, { bottom: bottomInset + Math.max(footerHeight, spacing.md) }]}
+    >
       <FadeInView key={toast.message}>
         <View role="status" style={[styles.toast, { borderColor: applyOpacity(toast.color, 0.45) }]}>
           <Icon icon={toast.icon} color={toast.color} />
