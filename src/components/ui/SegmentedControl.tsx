@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, colors, playHaptic, radii, sizes, spacing } from '../../design-system';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+
+/** From this scale on, four segments no longer fit on one line. */
+const TWO_COLUMN_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -18,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ color = colors.accent, ...option }) => {
@@ -36,7 +40,7 @@ export function SegmentedControl<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, fontScale >= TWO_COLUMN_FONT_SCALE && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && selection]}>
               <Text variant="control" weight="semibold" color={isSelected ? color : colors.textSecondary}>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 1,
     paddingVertical: 3,
   },
+  halfWidth: { minWidth: '47%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { DimensionValue } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/ui';
-import { spacing } from '../../design-system';
+import { SCREEN_MARGIN, spacing } from '../../design-system';
+
+const COLUMN_GAP = spacing.sm - spacing.xxs;
 
 interface ChipGridProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
-  /** The minimum width of each column. Chips wrap earlier when their labels need more. */
-  columnWidths: readonly DimensionValue[];
+  /** The width that each column needs at font scale 1. If they do not fit, every chip gets the largest. */
+  columnWidths: readonly number[];
   value: Value | null;
   onChange(value: Value): void;
 }
@@ -23,6 +24,10 @@ export function ChipGrid<Value>({
   value,
   onChange,
 }: ChipGridProps<Value>): ReactElement {
+  const { fontScale, width } = useWindowDimensions();
+  const scaledWidths = columnWidths.map((columnWidth) => columnWidth * fontScale);
+  const rowWidth = scaledWidths.reduce((sum, columnWidth) => sum + COLUMN_GAP + columnWidth);
+  const chipWidths = rowWidth <= width - 2 * SCREEN_MARGIN ? scaledWidths : [Math.max(...scaledWidths)];
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option, index) => (
@@ -33,7 +38,7 @@ export function ChipGrid<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, { minWidth: columnWidths[index % columnWidths.length] }]}
+          style={[styles.chip, { flexBasis: chipWidths[index % chipWidths.length] }]}
         />
       ))}
     </View>
@@ -41,6 +46,7 @@ export function ChipGrid<Value>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm - spacing.xxs },
+  // The negative margin cancels the padding that extends a chip's touch target.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, marginVertical: -spacing.xs },
   chip: { flexGrow: 1 },
 });

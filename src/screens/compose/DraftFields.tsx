@@ -34,7 +34,7 @@ const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
 }));
 
 // The third column holds “Public safety”.
-const CATEGORY_COLUMN_WIDTHS = ['29%', '29%', '37%'] as const;
+const CATEGORY_COLUMN_WIDTHS = [106, 104, 135];
 
 interface DraftFieldsProps {
   draft: Draft;

@@ -15,6 +15,7 @@ const PRESET_OPTIONS = [0.25, 0.5, 1, 3, 6, 12, 24, 72].map((hourCount) => ({
   value: hourCount * HOUR_MS,
   label: formatLifetime(hourCount * HOUR_MS),
 }));
+const PRESET_COLUMN_WIDTHS = [136, 136];
 
 // Keeps the earliest selectable time valid for at least a minute after it is selected.
 const EARLIEST_TIME_MARGIN_MS = 2 * MINUTE_MS;
@@ -49,7 +50,7 @@ export function ExpirySheet({ isVisible, expiry, error, onChange, onClose }: Exp
         <ChipGrid
           label="Time until expiry"
           options={PRESET_OPTIONS}
-          columnWidths={['48%']}
+          columnWidths={PRESET_COLUMN_WIDTHS}
           value={expiry.kind === 'duration' ? expiry.durationMs : null}
           onChange={selectPreset}
         />
