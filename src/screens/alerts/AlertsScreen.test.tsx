@@ -182,15 +182,15 @@ describe('category filter', () => {
 
 describe('banners', () => {
   it.each([
-    ['notifications', /Notifications are off/],
-    ['bluetooth', /Bluetooth is not allowed/],
-    ['location', /Location is not allowed/],
-  ])('opens the system settings when %s is denied', async (permissionName, bannerName) => {
+    ['notifications', /Notifications are off/, 'notifications'],
+    ['bluetooth', /Bluetooth is not allowed/, 'app'],
+    ['location', /Location is not allowed/, 'app'],
+  ])('opens the system settings when %s is denied', async (permissionName, bannerName, expectedPage) => {
     const app = await renderApp({ permissions: { [permissionName]: 'denied' } });
 
     await app.press(bannerName);
 
-    expect(app.device.systemSettings.openedPages).toEqual(['app']);
+    expect(app.device.systemSettings.openedPages).toEqual([expectedPage]);
   });
 
   it('requests a permission that was skipped', async () => {

@@ -1,51 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import House from 'lucide-react-native/icons/house';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { useUserLocations } from '../../components/map/useUserLocations';
+import { FINDING_DESCRIPTIONS } from '../../components/readiness/findingDescriptions';
+import { useApplyFix } from '../../components/readiness/useApplyFix';
 import { Banner } from '../../components/ui';
-import { useOpenSystemSettings } from '../../components/useOpenSystemSettings';
 import { colors } from '../../design-system';
+import type { FindingId, Fix } from '../../lib/readiness/findings';
 import { useAppStore } from '../../store/hooks';
 
+const MESH_OFF_MESSAGE = 'Alerts reach you only while you are online.';
+
 const PERMISSION_BANNERS = {
-  notifications: { icon: BellOff, title: 'Notifications are off', message: "Alerts won't make a sound." },
-  bluetooth: {
-    icon: BluetoothOff,
-    title: 'Bluetooth is not allowed',
-    message: 'Alerts need internet to reach you.',
+  notifications: {
+    findingId: 'notificationsDenied',
+    message: 'You see alerts only when you open Beaconline.',
   },
-  location: {
-    icon: MapPinOff,
-    title: 'Location is not allowed',
-    message: "Alerts can't follow where you go.",
-  },
-};
+  bluetooth: { findingId: 'bluetoothDenied', message: MESH_OFF_MESSAGE },
+  location: { findingId: 'locationDenied', message: 'You may miss alerts when you are away from home.' },
+} as const;
+
+interface FindingBannerProps {
+  findingId: FindingId;
+  message: string;
+  color?: string;
+  action?: { label: string; fix: Fix };
+}
+
+/** Has the icon and the title that the Readiness check gives the same problem. */
+function FindingBanner({ findingId, message, color, action }: FindingBannerProps): ReactElement {
+  const applyFix = useApplyFix();
+  const { icon, title } = FINDING_DESCRIPTIONS[findingId];
+  return (
+    <Banner
+      icon={icon}
+      color={color}
+      title={title}
+      message={message}
+      action={action && { label: action.label, onPress: () => void applyFix(action.fix) }}
+    />
+  );
+}
 
 function PermissionBanner({ name }: { name: keyof typeof PERMISSION_BANNERS }): ReactElement | null {
-  const { deviceAccess } = useServices();
-  const openSystemSettings = useOpenSystemSettings();
   const status = useAppStore((state) => state.permissions[name]);
   if (status === 'granted') {
     return null;
   }
-  // The system settings list a permission only after the app has requested it.
-  const action =
-    status === 'undetermined'
-      ? { label: 'Allow', onPress: () => void deviceAccess.requestPermission(name) }
-      : { label: 'Settings', onPress: () => openSystemSettings('app') };
-  return <Banner {...PERMISSION_BANNERS[name]} action={action} />;
+  const label = status === 'denied' ? 'Open settings' : 'Allow';
+  return (
+    <FindingBanner {...PERMISSION_BANNERS[name]} action={{ label, fix: { type: 'grantPermission', name } }} />
+  );
 }
 
 /** Lists what keeps alerts from reaching this phone, each with its remedy. */
 export function SetupBanners(): ReactElement {
-  const navigation = useNavigation();
   const { errors } = useServices();
-  const openSystemSettings = useOpenSystemSettings();
   const hasStorageFailed = useAppStore((state) => state.storageFailure !== null);
   const isLiveLocationEnabled = useAppStore((state) => state.settings.useLiveLocation);
   const meshProblem = useAppStore(
@@ -66,23 +76,22 @@ export function SetupBanners(): ReactElement {
       <PermissionBanner name="notifications" />
       <PermissionBanner name="bluetooth" />
       {meshProblem === 'off' && (
-        <Banner
-          {...PERMISSION_BANNERS.bluetooth}
-          title="Bluetooth is off"
-          action={{ label: 'Turn on', onPress: () => openSystemSettings('bluetooth') }}
+        <FindingBanner
+          findingId="bluetoothOff"
+          message={MESH_OFF_MESSAGE}
+          action={{ label: 'Turn on', fix: { type: 'openSystemSettings', page: 'bluetooth' } }}
         />
       )}
       {meshProblem === 'unsupported' && (
-        <Banner {...PERMISSION_BANNERS.bluetooth} title="This phone can't use the mesh" />
+        <FindingBanner findingId="bluetoothUnsupported" message={MESH_OFF_MESSAGE} />
       )}
       {isLiveLocationEnabled && <PermissionBanner name="location" />}
       {home === null && live === null && (
-        <Banner
-          icon={House}
+        <FindingBanner
+          findingId="homeAreaMissing"
           color={colors.textSecondary}
-          title="No home area"
           message="You get alerts for every area."
-          action={{ label: 'Set area', onPress: () => navigation.navigate('HomeArea') }}
+          action={{ label: 'Set area', fix: { type: 'openScreen', screen: 'HomeArea' } }}
         />
       )}
     </>
