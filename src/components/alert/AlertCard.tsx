@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, colors, radii, severityColors, spacing } from '../../design-system';
 import type { Alert } from '../../lib/alerts/alert';
 import type { DeliveryRoute } from '../../lib/alerts/ReceivedAlert';
+import { bindUnitsToNumbers } from '../bindUnitsToNumbers';
 import { Card, IconTile, PillRow, Text } from '../ui';
 import { CATEGORY_ICONS } from './alertAppearance';
 import { SeverityPill } from './SeverityPill';
@@ -12,6 +13,7 @@ import { StatePill } from './StatePill';
 
 /** The route and time move below the pill when less than this width remains. */
 const MIN_DELIVERY_WIDTH = 120;
+/** Multiplied by the font scale, so that large text shows as many words. */
 const CRITICAL_BODY_LINE_COUNT = 4;
 const CRITICAL_GRADIENT = [
   applyOpacity(severityColors.critical, 0.2),
@@ -56,16 +58,23 @@ export function AlertCard({
           >
             {alert.title}
           </Text>
-          <Text variant="caption">{subtitle}</Text>
+          <Text variant="caption">{bindUnitsToNumbers(subtitle)}</Text>
         </View>
         {isUnread && <View style={styles.unreadDot} />}
       </View>
       {(isCritical || isExpanded) && (
-        <Text numberOfLines={isExpanded ? undefined : CRITICAL_BODY_LINE_COUNT}>{alert.body}</Text>
+        <Text numberOfLines={isExpanded ? undefined : Math.ceil(CRITICAL_BODY_LINE_COUNT * fontScale)}>
+          {alert.body}
+        </Text>
       )}
       <PillRow>
         {isVerified ? <SeverityPill severity={alert.severity} /> : <StatePill state="unverified" />}
-        <View style={[styles.delivery, { flexBasis: MIN_DELIVERY_WIDTH * fontScale }]}>
+        <View
+          style={[
+            styles.delivery,
+            { flexBasis: MIN_DELIVERY_WIDTH * fontScale, columnGap: spacing.sm * fontScale },
+          ]}
+        >
           <SourceBadge via={via} hops={hops} />
           <Text variant="caption">{timeLabel}</Text>
         </View>
@@ -96,6 +105,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
   },
 });

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAreaLabel } from '../../components/alert/useAreaLabel';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import { AreaMap } from '../../components/map/AreaMap';
 import { useUserLocations } from '../../components/map/useUserLocations';
 import { Card, Icon, Text } from '../../components/ui';
@@ -22,9 +23,9 @@ export function AreaCard({ area, color }: { area: CircularArea; color: string })
         {proximity?.isInside ? <Icon icon={LocateFixed} color={color} /> : <Icon icon={MapPin} />}
         <View style={styles.texts}>
           <Text weight="semibold" color={colors.textPrimary}>
-            {proximity?.sentence ?? areaLabel}
+            {bindUnitsToNumbers(proximity?.sentence ?? areaLabel)}
           </Text>
-          {proximity && <Text variant="caption">{areaLabel}</Text>}
+          {proximity && <Text variant="caption">{bindUnitsToNumbers(areaLabel)}</Text>}
         </View>
       </View>
       <AreaMap area={area} color={color} height={MAP_HEIGHT} />

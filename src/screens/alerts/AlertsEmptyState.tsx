@@ -4,6 +4,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import { formatTimestamp } from '../../components/time/formatTime';
 import { EmptyState } from '../../components/ui';
 import { colors } from '../../design-system';
@@ -19,7 +20,7 @@ export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boo
   const lastCheck = useTime((nowMs) =>
     lastContactAtMs === null
       ? 'Not checked online yet.'
-      : `Last checked ${formatTimestamp(lastContactAtMs, nowMs)}.`,
+      : `Last checked ${bindUnitsToNumbers(formatTimestamp(lastContactAtMs, nowMs))}.`,
   );
 
   if (hasFilteredAlerts) {
@@ -39,7 +40,7 @@ export function AlertsEmptyState({ hasFilteredAlerts }: { hasFilteredAlerts: boo
     return <EmptyState icon={ShieldCheck} title={NO_ALERTS_TITLE} message={message} />;
   }
   if (mode === 'mesh') {
-    const message = `${lastCheck} Phones nearby will pass on any alert they get.`;
+    const message = `${lastCheck} Phones nearby can still pass alerts to you.`;
     return <EmptyState icon={Waypoints} color={colors.mesh} title={NO_ALERTS_TITLE} message={message} />;
   }
   if (isConnecting || mode === 'online') {

@@ -3,17 +3,16 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import { Icon, IconButton, LargeHeader, PressableScale, Text } from '../../components/ui';
-import { colors, sizes, spacing } from '../../design-system';
+import { colors, maxFontScales, sizes, spacing } from '../../design-system';
 import { formatRadius } from '../../lib/geo/formatGeography';
 import type { AppState } from '../../store/appStore';
 import { useAppStore } from '../../store/hooks';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 function describeWatchedArea({ settings, liveLocation }: AppState): string {
   const areaName = settings.homeLabel ?? (liveLocation && 'Around you');
-  const radius = formatRadius(settings.radiusKm).replace(' ', NO_BREAK_SPACE);
+  const radius = bindUnitsToNumbers(formatRadius(settings.radiusKm));
   return areaName === null ? 'All areas' : `${areaName} · ${radius}`;
 }
 
@@ -43,7 +42,12 @@ export function AlertsHeader({ isRefreshing, onRefresh }: AlertsHeaderProps): Re
         style={styles.area}
       >
         <Icon icon={MapPin} size="xs" />
-        <Text variant="control" weight="regular" color={colors.textSecondary}>
+        <Text
+          variant="control"
+          weight="regular"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={maxFontScales.heading}
+        >
           {watchedArea}
         </Text>
       </PressableScale>

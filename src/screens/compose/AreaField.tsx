@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useAreaLabel } from '../../components/alert/useAreaLabel';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import type { CircularArea } from '../../lib/geo/coordinates';
 import { FieldRow } from './FieldRow';
 
@@ -24,7 +25,7 @@ function AreaRow({ label, error }: { label: string; error: string | undefined })
     <FieldRow
       icon={MapPin}
       title="Area"
-      subtitle={label}
+      subtitle={bindUnitsToNumbers(label)}
       error={error}
       onPress={() => navigation.navigate('AlertArea')}
     />

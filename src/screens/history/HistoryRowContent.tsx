@@ -6,10 +6,12 @@ import {
   getAlertColor,
   isAlertInForce,
   ROUTE_APPEARANCES,
+  SEVERITY_LABELS,
 } from '../../components/alert/alertAppearance';
 import { SeverityPill } from '../../components/alert/SeverityPill';
 import { SourceBadge } from '../../components/alert/SourceBadge';
 import { STATE_PILLS, StatePill } from '../../components/alert/StatePill';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import { formatCount } from '../../components/formatCount';
 import { useAreaName } from '../../components/map/useAreaName';
 import { useUserLocations } from '../../components/map/useUserLocations';
@@ -19,7 +21,6 @@ import { colors, spacing } from '../../design-system';
 import { getAlertArea } from '../../lib/alerts/alert';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 import { describeProximity } from '../../lib/geo/proximity';
-import { SEVERITY_LABELS } from '../../lib/notifications/notificationContent';
 import { useStartOfToday } from './useStartOfToday';
 
 /** In a narrower window the title takes the whole line, and the time joins the subtitle. */
@@ -93,10 +94,10 @@ export function HistoryRowContent({ received, onPress, onDelete }: HistoryRowCon
           )}
         </View>
         <Text variant="caption" style={styles.subtitle}>
-          {(hasTimeColumn ? subtitleParts : [clockTime, ...subtitleParts]).join(' · ')}
+          {bindUnitsToNumbers((hasTimeColumn ? subtitleParts : [clockTime, ...subtitleParts]).join(' · '))}
         </Text>
         <PillRow>
-          {isVerified && <SeverityPill severity={alert.severity} />}
+          {isVerified && <SeverityPill severity={alert.severity} isMuted={!isAlertInForce(received)} />}
           {pillStates.map((state) => (
             <StatePill key={state} state={state} />
           ))}

@@ -11,6 +11,7 @@ import {
 } from '../../components/alert/alertAppearance';
 import { SeverityPill } from '../../components/alert/SeverityPill';
 import { useAreaLabel } from '../../components/alert/useAreaLabel';
+import { bindUnitsToNumbers } from '../../components/bindUnitsToNumbers';
 import { Button, IconTile, Pill, PillRow, PressableScale, RowGroup, Text } from '../../components/ui';
 import { colors, spacing } from '../../design-system';
 import { getAlertArea } from '../../lib/alerts/alert';
@@ -18,10 +19,6 @@ import type { IssuedAlert } from '../../lib/issuer/issuedAlert';
 import { useTime } from '../../store/hooks';
 import { describeDelivery } from './describeDelivery';
 import { getStatusPill } from './getStatusPill';
-
-function bindUnitsToNumbers(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
-}
 
 export function IssuedAlertRow({ issuedAlert }: { issuedAlert: IssuedAlert }): ReactElement {
   const navigation = useNavigation();
@@ -48,7 +45,7 @@ export function IssuedAlertRow({ issuedAlert }: { issuedAlert: IssuedAlert }): R
           />
           <View style={styles.texts}>
             <Text variant="rowTitle">{alert.title}</Text>
-            <Text variant="caption">{areaLabel}</Text>
+            <Text variant="caption">{bindUnitsToNumbers(areaLabel)}</Text>
           </View>
         </View>
         <PillRow>

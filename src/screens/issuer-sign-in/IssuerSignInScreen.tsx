@@ -6,7 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useServices } from '../../bootstrap/ServicesProvider';
 import { describeIssuerFailure } from '../../components/alert/describeIssuerFailure';
@@ -17,8 +17,12 @@ import { useAppStore } from '../../store/hooks';
 import { signInSchema } from './signInSchema';
 import type { SignInValues } from './signInSchema';
 
+/** In a shorter window the icon would push the fields' errors below the footer. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
+
 export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn'>): ReactElement {
   const { errors, issuerAccount } = useServices();
+  const { fontScale, height } = useWindowDimensions();
   const previousEmail = useAppStore((state) => state.issuerProfile?.email);
   const { control, formState, handleSubmit, setError, setFocus } = useForm<SignInValues>({
     resolver: zodResolver(signInSchema),
@@ -64,7 +68,7 @@ export function IssuerSignInScreen({ navigation }: RootScreenProps<'IssuerSignIn
       }
     >
       <View style={styles.introduction}>
-        <IconTile icon={Megaphone} size="xl" />
+        {height >= MIN_WINDOW_HEIGHT_FOR_ICON * fontScale && <IconTile icon={Megaphone} size="xl" />}
         <Text variant="title" role="heading" style={styles.title}>
           Issuer sign-in
         </Text>

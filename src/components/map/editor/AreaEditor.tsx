@@ -127,7 +127,7 @@ export function AreaEditor({
           label="Town or city"
           isLabelHidden
           icon={Search}
-          placeholder="Search for a town or city"
+          placeholder="Town or city"
           value={townQuery}
           onChangeText={setTownQuery}
           onClear={() => setTownQuery('')}

@@ -75,7 +75,7 @@ export function PostalCodeFields({
       {!country.postalCodeFormat && (
         <Banner
           icon={Info}
-          color={colors.accent}
+          color={colors.textSecondary}
           message="Beaconline has no postal codes for this country."
           action={{ label: 'Search by town', onPress: onSearchByTown }}
         />
