@@ -32,7 +32,7 @@ test('every permission declined and the home area skipped', async ({ openPhone }
 
   for (const permissionName of ['notifications', 'bluetooth', 'location']) {
     await phone.getButton(`Allow ${permissionName}`).click();
-    await expect(phone.getButton('Open Settings')).toBeVisible();
+    await expect(phone.getButton('Open settings')).toBeVisible();
     await phone.captureScreenshot(`onboarding-${permissionName}-declined`);
     await phone.getButton('Continue').click();
   }

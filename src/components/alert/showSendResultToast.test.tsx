@@ -7,8 +7,8 @@ it.each([
   ['uploaded', false, 'Sent online only – Bluetooth is off'],
   ['queued', true, 'Mesh only – will upload when online'],
   ['queued', false, 'Not sent yet – Bluetooth is off. Will upload when online'],
-  ['failed', true, 'Mesh only – The key is revoked.'],
-  ['failed', false, 'Not sent – The key is revoked.'],
+  ['failed', true, 'Mesh only – upload failed. The key is revoked.'],
+  ['failed', false, 'Not sent. The key is revoked.'],
 ] as const)('reports uploadState %s and isOnMesh %s as "%s"', (uploadState, isOnMesh, expectedMessage) => {
   render(<ToastHost />);
 

@@ -8,8 +8,8 @@ import { showErrorToast, showToast } from '../ui';
 /** Reports the routes by which an alert or a cancellation has really left the phone. */
 export function showSendResultToast({ uploadState, uploadFailureMessage, isOnMesh }: SendResult): void {
   if (uploadState === 'failed') {
-    const outcome = isOnMesh ? 'Mesh only' : 'Not sent';
-    showErrorToast(`${outcome} – ${uploadFailureMessage ?? 'the server refused it'}`);
+    const outcome = isOnMesh ? 'Mesh only – upload failed.' : 'Not sent.';
+    showErrorToast(`${outcome} ${uploadFailureMessage ?? 'The server refused it.'}`);
   } else if (uploadState === 'uploaded') {
     playHaptic('success');
     showToast(

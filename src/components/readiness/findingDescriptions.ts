@@ -126,7 +126,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, FindingDescription> = {
   feedCurrent: {
     icon: Globe,
     title: 'Alerts are up to date',
-    detail: 'The server is within reach.',
+    detail: 'This phone is online.',
   },
   feedConnecting: { icon: Globe, title: 'Connecting', detail: 'Beaconline is checking for new alerts.' },
   feedUnreachable: {
@@ -143,7 +143,7 @@ export const FINDING_DESCRIPTIONS: Record<FindingId, FindingDescription> = {
   homeAreaSet: {
     icon: House,
     title: 'Home area is set',
-    detail: 'It counts even when you are away.',
+    detail: 'It applies even when you are away.',
   },
   homeAreaMissing: {
     icon: House,

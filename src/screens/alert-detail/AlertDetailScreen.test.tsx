@@ -8,6 +8,7 @@ import {
   createTestIssuer,
   SAN_FRANCISCO,
 } from '../../../test/signedFixtures';
+import { sendAlert } from '../../../test/ui/issuerActions';
 import { renderApp } from '../../../test/ui/renderApp';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 import type { Alert } from '../../lib/alerts/alert';
@@ -218,6 +219,18 @@ describe('issuer actions', () => {
     await app.press('Keep alert');
 
     expect(app.device.getReceivedAlert(ALERT.id).state).toBe('active');
+  });
+
+  it('uploads a refused alert with Retry', async () => {
+    const app = await renderApp({ isSignedIn: true });
+    app.world.server.stubbedResponses.set('POST /alerts', { status: 422, data: { message: 'Refused.' } });
+    const alertId = await sendAlert(app);
+    app.world.server.stubbedResponses.clear();
+    await app.runAndSettle(() => app.device.notifier.tapAlert(alertId));
+
+    await app.press(/^Upload failed.*Retry$/);
+
+    expect(app.world.server.feed.map(({ id }) => id)).toEqual([alertId]);
   });
 
   it('fills Compose for Send again', async () => {

@@ -30,7 +30,7 @@ export function AlertFacts({ receivedAlert }: { receivedAlert: ReceivedAlert }):
   return (
     <RowGroup>
       <TimeRow label="Issued" timeMs={Date.parse(alert.issuedAt)} />
-      {cancelledAtMs !== null && <TimeRow label="Withdrawn" timeMs={cancelledAtMs} />}
+      {cancelledAtMs !== null && <TimeRow label="Cancelled at" timeMs={cancelledAtMs} />}
       <TimeRow
         label={state === 'active' ? 'Expires' : 'Expiry time'}
         timeMs={expiresAtMs}

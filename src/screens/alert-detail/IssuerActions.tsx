@@ -67,7 +67,7 @@ export function IssuerActions({ receivedAlert }: { receivedAlert: ReceivedAlert 
         isVisible={openDialog === 'cancelAlert'}
         icon={Ban}
         title="Cancel this alert?"
-        message={`Everyone who got “${alert.title}” will be told that it no longer applies. You can't undo this.`}
+        message={`Phones that the cancellation reaches will show that “${alert.title}” no longer applies. You can't undo this.`}
         confirmLabel="Send cancellation"
         dismissLabel="Keep alert"
         onConfirm={cancelAlert}

@@ -5,6 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import type { ReactElement } from 'react';
+import { useServices } from '../../bootstrap/ServicesProvider';
 import { Banner } from '../../components/ui';
 import { colors } from '../../design-system';
 import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
@@ -12,7 +13,8 @@ import type { ReceivedAlert } from '../../lib/alerts/ReceivedAlert';
 const UNVERIFIED_ADVICE = 'It may be fake. Check an official source before you act on it.';
 
 export function StatusBanners({ receivedAlert }: { receivedAlert: ReceivedAlert }): ReactElement {
-  const { isOwn, state, uploadFailureMessage, uploadState, verification } = receivedAlert;
+  const { uploadQueue } = useServices();
+  const { alert, isOwn, state, uploadFailureMessage, uploadState, verification } = receivedAlert;
   const isOwnActiveAlert = isOwn && state === 'active';
   return (
     <>
@@ -27,7 +29,7 @@ export function StatusBanners({ receivedAlert }: { receivedAlert: ReceivedAlert 
           icon={Clock}
           color={colors.textSecondary}
           title="Expired"
-          message="This alert has passed its end time."
+          message="The alert has ended. There may still be danger."
           isAnnounced
         />
       )}
@@ -36,7 +38,7 @@ export function StatusBanners({ receivedAlert }: { receivedAlert: ReceivedAlert 
           icon={Ban}
           color={colors.textSecondary}
           title="Cancelled"
-          message="The sender withdrew this alert."
+          message="The sender says it no longer applies."
           isAnnounced
         />
       )}
@@ -44,7 +46,7 @@ export function StatusBanners({ receivedAlert }: { receivedAlert: ReceivedAlert 
         <Banner
           icon={CloudUpload}
           title="Waiting to upload"
-          message="People who are online don't have it yet."
+          message="People who are online may not have it yet."
         />
       )}
       {isOwnActiveAlert && uploadState === 'failed' && (
@@ -53,6 +55,7 @@ export function StatusBanners({ receivedAlert }: { receivedAlert: ReceivedAlert 
           color={colors.danger}
           title="Upload failed"
           message={uploadFailureMessage ?? undefined}
+          action={{ label: 'Retry', onPress: () => uploadQueue.retryFailedUpload(alert.id) }}
         />
       )}
     </>

@@ -19,8 +19,8 @@ export function ClearHistoryButton({ totalCount, isFiltered }: ClearHistoryButto
   const isIssuer = useAppStore((state) => state.issuerProfile !== null);
   const activeCount = visibleAlerts.length + filteredAlerts.length;
   const sentences = [
-    `This deletes ${formatCount(totalCount, 'alert')} from this phone for good.`,
-    isFiltered && 'Your search and filters make no difference.',
+    `This deletes ${formatCount(totalCount, 'alert')} from this phone permanently.`,
+    isFiltered && 'That includes those that your search and filters hide.',
     activeCount > 0 &&
       `${formatCount(activeCount, 'alert')} still active in your area will leave your Alerts list too.`,
     'Deleted alerts are no longer passed on to phones nearby.',

@@ -151,7 +151,7 @@ describe('my location', () => {
   it('offers another try after a failure', async () => {
     const app = await openHomeArea();
     await app.press('My location', 'radio');
-    app.device.locationProvider.setLocation(OAKLAND);
+    await app.runAndSettle(() => app.device.locationProvider.setLocation(OAKLAND));
 
     await app.press(/^Couldn't find your location.*Try again$/);
 

@@ -35,6 +35,7 @@ export function RemoveHomeButton({ onRemoved }: { onRemoved(): void }): ReactEle
             : 'Without a location, you will be warned about every alert, however far away.'
         }
         confirmLabel="Remove"
+        dismissLabel="Keep home area"
         onConfirm={removeHome}
         onDismiss={() => setIsConfirming(false)}
       />

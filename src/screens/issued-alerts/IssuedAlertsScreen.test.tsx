@@ -148,6 +148,7 @@ describe('alerts that are no longer in force', () => {
     await cancelAlert(app, alertId);
 
     expect(screen.getByText('Cancellation waiting')).toBeOnTheScreen();
+    expect(screen.getByText(/^People may still see it as active/)).toBeOnTheScreen();
   });
 
   it('retries a failed cancellation rather than its target', async () => {

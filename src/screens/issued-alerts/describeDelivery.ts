@@ -11,7 +11,9 @@ function describeNextAttempt({ receivedAlert, upload }: IssuedAlert, nowMs: numb
   if (delayMs <= 0) {
     return 'trying now';
   }
-  return `next try in ${delayMs < MINUTE_MS ? `${Math.ceil(delayMs / SECOND_MS)} s` : formatDuration(delayMs)}`;
+  // Rounds down, because `nowMs` lags by up to one tick.
+  const secondCount = Math.max(1, Math.floor(delayMs / SECOND_MS));
+  return `next try in ${delayMs < MINUTE_MS ? `${secondCount} s` : formatDuration(delayMs)}`;
 }
 
 function describeRelays({ receivedAlert: { isOwn, relayCount } }: IssuedAlert): string {
@@ -38,12 +40,13 @@ export function describeDelivery(issuedAlert: IssuedAlert, nowMs: number): strin
       return upload.state === 'uploaded' ? expiredAt : `${expiredAt} · not uploaded`;
     }
     case 'cancelled': {
-      const cancelledAt = `Cancelled ${formatTimestamp(cancelledAtMs ?? nowMs, nowMs)}`;
-      return upload.state === 'queued'
-        ? `${cancelledAt} · ${describeNextAttempt(issuedAlert, nowMs)}`
-        : cancelledAt;
+      if (upload.state === 'uploaded') {
+        return `Cancelled ${formatTimestamp(cancelledAtMs ?? nowMs, nowMs)}`;
+      }
+      const warning = 'People may still see it as active';
+      return upload.state === 'queued' ? `${warning} · ${describeNextAttempt(issuedAlert, nowMs)}` : warning;
     }
     case 'revoked':
-      return 'Phones no longer trust this alert';
+      return 'It no longer counts as verified';
   }
 }

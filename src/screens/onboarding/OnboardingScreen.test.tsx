@@ -56,7 +56,7 @@ it('states the consequence of a refusal and links to the system settings', async
   app.device.permissionProvider.promptAnswer = 'denied';
 
   await app.press('Allow notifications');
-  await app.press('Open Settings');
+  await app.press('Open settings');
 
   expect(screen.getByText(/Without notifications/)).toBeOnTheScreen();
   expect(app.device.systemSettings.openedPages).toEqual(['app']);

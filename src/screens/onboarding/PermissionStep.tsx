@@ -20,7 +20,7 @@ const PERMISSION_TEXTS = {
     icon: BellRing,
     color: colors.accent,
     title: 'Hear alerts when your phone is locked',
-    message: 'Notifications sound for alerts in your area. You choose how serious they must be.',
+    message: 'Your phone sounds for alerts in your area. You can silence the less serious ones.',
     requestLabel: 'Allow notifications',
     grantedText: 'Notifications are allowed.',
     declinedText: 'Without notifications, you only see alerts when you open Beaconline.',
@@ -38,7 +38,7 @@ const PERMISSION_TEXTS = {
   location: {
     icon: Navigation,
     color: colors.accent,
-    title: 'Get the alerts for the place you are in',
+    title: 'Get alerts for where you are',
     message: 'Your location picks out the alerts that concern you. It stays on this phone.',
     requestLabel: 'Allow location',
     grantedText: 'Location is allowed.',
@@ -90,7 +90,7 @@ export function PermissionStep({
       <>
         <Button label="Continue" onPress={onContinue} />
         {isDeclined && status === 'denied' && (
-          <Button label="Open Settings" variant="plain" onPress={() => openSystemSettings('app')} />
+          <Button label="Open settings" variant="plain" onPress={() => openSystemSettings('app')} />
         )}
         {isDeclined && status !== 'denied' && (
           <Button label={requestLabel} variant="plain" onPress={requestPermission} />

@@ -151,7 +151,7 @@ describe('result', () => {
 
     await app.press(SEND_LABEL);
 
-    expect(screen.getByText('Mesh only – Bad lifetime.')).toBeOnTheScreen();
+    expect(screen.getByText('Mesh only – upload failed. Bad lifetime.')).toBeOnTheScreen();
   });
 
   it('keeps the draft when the key was revoked during Preview', async () => {
