@@ -1,9 +1,7 @@
-import path from 'node:path';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Locator, Page, WebSocket } from '@playwright/test';
 import type { PreviewPhone } from '../../dev/preview/createPreviewPhone';
 import type { PhoneState } from '../../dev/preview/PhoneState';
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import type { Alert } from '../../src/lib/alerts/alert';
 import { encodePacket } from '../../src/lib/mesh/packetCodec';
 import type { Packet } from '../../src/lib/mesh/packetCodec';
@@ -72,8 +70,6 @@ export class Phone {
 
   /** Writes screenshots/<project>/<name>.png. `isFullHeight` extends the phone until nothing scrolls. */
   async captureScreenshot(name: string, { isFullHeight = false } = {}): Promise<void> {
-    const directoryName = test.info().project.name.replace('screenshots-', '');
-    const filePath = path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`);
-    await captureSettledScreenshot(this.page, filePath, isFullHeight);
+    await captureSettledScreenshot(this.page, name, isFullHeight);
   }
 }

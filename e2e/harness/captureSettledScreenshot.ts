@@ -1,4 +1,7 @@
+import path from 'node:path';
+import { test } from '@playwright/test';
 import type { Page } from '@playwright/test';
+import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
 const MAX_CAPTURE_COUNT = 6;
 
@@ -24,11 +27,14 @@ async function captureUntilSettled(page: Page, filePath: string): Promise<void> 
   }
 }
 
+/** Writes `screenshots/<project>/<name>.png`. */
 export async function captureSettledScreenshot(
   page: Page,
-  filePath: string,
-  isFullHeight: boolean,
+  name: string,
+  isFullHeight = false,
 ): Promise<void> {
+  const directoryName = test.info().project.name.replace('screenshots-', '');
+  const filePath = path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`);
   const viewport = page.viewportSize();
   if (!isFullHeight || viewport === null) {
     return captureUntilSettled(page, filePath);

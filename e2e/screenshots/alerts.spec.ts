@@ -98,6 +98,15 @@ for (const permissionName of ['notifications', 'bluetooth', 'location']) {
   });
 }
 
+test('Critical with setup banners', async ({ openPhone }) => {
+  const phone = await openPhone({
+    alerts: [CRITICAL_ALERT],
+    permissions: { notifications: 'denied', bluetooth: 'denied' },
+  });
+  await expect(phone.getText(/^San Francisco · /)).toBeVisible();
+  await phone.captureScreenshot('alerts-critical-with-banners', { isFullHeight: true });
+});
+
 test('no home area', async ({ openPhone }) => {
   const phone = await openPhone({ settings: { ...NO_HOME_AREA, useLiveLocation: false } });
   await expect(phone.getText('Online')).toBeVisible();

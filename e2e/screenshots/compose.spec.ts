@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/lib/system/durations';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
 import { createDraft } from '../acceptance/actions';
 import { expect, SAMPLE_ALERTS, test } from '../harness';
 
@@ -63,6 +63,25 @@ test('values out of range', async ({ openPhone }) => {
   await expect(phone.getText('Choose an expiry time in the future.')).toBeVisible();
   await phone.captureScreenshot('compose-errors-out-of-range', { isFullHeight: true });
 });
+
+const EXPIRY_ERRORS = [
+  { name: 'too-soon', lifetimeMs: 10 * MINUTE_MS, message: /at least 15 minutes from now/ },
+  { name: 'too-late', lifetimeMs: 80 * HOUR_MS, message: /at most 72 hours from now/ },
+];
+
+for (const { name, lifetimeMs, message } of EXPIRY_ERRORS) {
+  test(`expiry error: ${name}`, async ({ openPhone }) => {
+    const phone = await openPhone({
+      isSignedIn: true,
+      draft: { ...draft, expiry: { kind: 'time', timeMs: Date.now() + lifetimeMs } },
+    });
+    await phone.openTab('Compose');
+    await expect(phone.getText('San Francisco · 9 km radius')).toBeVisible();
+    await phone.getButton('Preview').click();
+    await expect(phone.getText(message)).toBeInViewport();
+    await phone.captureScreenshot(`compose-error-expiry-${name}`);
+  });
+}
 
 test('an expired sign-in', async ({ openPhone, stubApi }) => {
   await stubApi('POST /alerts', { status: 401, json: { message: 'Sign in again.' } });

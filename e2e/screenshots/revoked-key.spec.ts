@@ -12,4 +12,9 @@ test("the issuer's screens after its key is revoked", async ({ openPhone, server
   await phone.getButton('My alerts').click();
   await expect(phone.getText('Key revoked')).toBeVisible();
   await phone.captureScreenshot('issued-alerts-revoked');
+
+  await phone.getButton(/^Back$/).click();
+  await phone.openTab('Settings');
+  await expect(phone.getButton(/^Sign in again, /)).toBeVisible();
+  await phone.captureScreenshot('settings-key-revoked', { isFullHeight: true });
 });
