@@ -42,11 +42,11 @@ describe('hops', () => {
     const mesh = new BleTestMesh();
     const crowd = mesh.createCrowd(12);
     await mesh.clock.advanceBy(5 * MINUTE_MS);
-    const visitor = mesh.createNode();
-    visitor.inventory.publish(ALERT);
+    const addedNode = mesh.createNode();
+    addedNode.inventory.publish(ALERT);
 
     mesh.setInRange(
-      visitor,
+      addedNode,
       crowd.find((node) => node.phone.connections.size === 6),
       true,
     );
@@ -90,6 +90,26 @@ describe('a poor link', () => {
 
     expect([alertsAtDrop, listAlerts(b)]).toEqual([[], [LARGEST_ALERT]]);
   });
+
+  it.each(['android', 'ios'] as const)(
+    'delivers to an %s central that missed the close of its link',
+    async (platform) => {
+      const mesh = new BleTestMesh({ connectFailureRate: 0 });
+      const peripheral = mesh.createNode();
+      const central = mesh.createNode({ platform, canAdvertise: false, logError: () => {} });
+      let linkId = 0;
+      peripheral.transport.onPeer((event) => (linkId = event.type === 'linked' ? event.linkId : linkId));
+      mesh.setInRange(peripheral, central, true);
+      await mesh.clock.advanceBy(2 * MINUTE_MS);
+      jest.spyOn(peripheral.peripheral, 'notify').mockResolvedValueOnce();
+      peripheral.transport.dropLink(linkId);
+
+      peripheral.inventory.publish(ALERT);
+      await mesh.clock.advanceBy(70 * SECOND_MS);
+
+      expect(central.inventory.getHops(ALERT)).toBe(1);
+    },
+  );
 
   it('repairs a held link on which an offer went missing', async () => {
     const mesh = new BleTestMesh();
@@ -155,11 +175,11 @@ describe('a phone that arrives an hour later', () => {
     await mesh.clock.advanceBy(HOUR_MS);
     relay.inventory.refreshSnapshot();
 
-    const latecomer = mesh.createNode();
-    mesh.setInRange(relay, latecomer, true);
+    const lateNode = mesh.createNode();
+    mesh.setInRange(relay, lateNode, true);
     await mesh.clock.advanceBy(MINUTE_MS);
 
-    expect(listAlerts(latecomer)).toEqual([cancellation, critical, medium, low]);
+    expect(listAlerts(lateNode)).toEqual([cancellation, critical, medium, low]);
   });
 });
 

@@ -126,7 +126,7 @@ export class MemoryInventory implements MeshInventory {
   ): Promise<IngestionOutcome> {
     await new Promise<void>((resolve) => this.clock.scheduleTimeout(resolve, VERIFICATION_TIME_MS));
     const hash = findGenuineHash(content);
-    const outcome = this.judgeItem(content, hash);
+    const outcome = this.verifyItem(content, hash);
     this.outcomes.push(outcome);
     if (outcome === 'accepted' && hash !== null) {
       this.storedItems.set(hash, createItem(hash));
@@ -135,7 +135,7 @@ export class MemoryInventory implements MeshInventory {
     return outcome;
   }
 
-  private judgeItem(content: Alert | IssuerKey, hash: string | null): IngestionOutcome {
+  private verifyItem(content: Alert | IssuerKey, hash: string | null): IngestionOutcome {
     if ('signature' in content && !this.hasIssuerKey(content.keyId)) return 'unknownKey';
     if (hash === null) return 'invalid';
     return this.storedItems.has(hash) ? 'duplicate' : 'accepted';

@@ -129,8 +129,8 @@ export class Link implements SessionListener {
 
   handleFrame(frame: Frame): void {
     if (this.isClosed || 'identity' in frame) return;
-    if (frame.kind === 'close') {
-      this.finish('closed', false);
+    if (frame.kind === 'close' || frame.kind === 'reset') {
+      this.finish(frame.kind === 'close' ? 'closed' : 'lost', false);
       return;
     }
     this.receivedAtMs = this.options.clock.getTimeMs();

@@ -8,7 +8,7 @@ import { Advertiser } from './Advertiser';
 import type { BleAdvertisement, BleCentral } from './BleCentral';
 import type { BlePeripheral } from './BlePeripheral';
 import { CentralRole } from './CentralRole';
-import { NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
+import { LINK_IDLE_MS, NEARBY_GRACE_MS, PEER_ID_LIFETIME_MS } from './constants';
 import type { CloseReason, Link } from './Link';
 import { canHoldLink, needsResync } from './linkPolicy';
 import { LinkTable } from './LinkTable';
@@ -102,8 +102,9 @@ export class LinkManager {
 
     const { peer, absenceMs } = sighting;
     this.options.onPeer({ type: 'sighted', peerId: peer.peerKey, rssi: advertisement.rssi });
+    const hasChanged = absenceMs >= this.getNearbyDurationMs() || peer.digestSeenAtMs === peer.seenAtMs;
     // Nearly every sighting in a settled crowd is of a peer that is already counted and needs no link.
-    if (absenceMs >= this.getNearbyDurationMs() || this.centralRole.isCandidate(peer)) this.queueReconcile();
+    if (hasChanged || this.centralRole.isCandidate(peer)) this.queueReconcile();
   }
 
   handleDigestChange(): void {
@@ -171,14 +172,18 @@ export class LinkManager {
 
   /** Uses the advertisements of linked peers to find faults that their links do not show. */
   private checkLinks(): void {
-    const nowMs = this.options.clock.getTimeMs();
+    const { clock, localPeer } = this.options;
+    const nowMs = clock.getTimeMs();
     for (const link of this.links.listLinks()) {
       const peer = this.peers.getAdvertisingPeer(link.peerKey);
       if (!peer) continue;
 
       const expiresAtMs = peer.seenAtMs + this.getNearbyDurationMs();
       if (expiresAtMs > nowMs) {
-        if (needsResync(link, peer, this.options.localPeer, nowMs)) link.close();
+        // A peer that has gained an item and offered nothing may have closed the link unheard.
+        if (needsResync(link, peer, localPeer, nowMs)) link.close();
+        else if (peer.advertisement?.digestPrefix !== localPeer.digestPrefix)
+          link.pingIfSilentSince(peer.digestSeenAtMs - LINK_IDLE_MS);
       } else if (link.direction === 'inbound') {
         // A central leaves without an event, and a missing advertisement is the first sign of it.
         link.pingIfSilentSince(expiresAtMs);

@@ -1,7 +1,8 @@
 import type { Clock } from '../../system/Clock';
 import type { RandomSource } from '../../system/RandomSource';
 import type { LinkId } from '../MeshTransport';
-import { EVICTION_RETRY_INTERVAL_MS } from './constants';
+import { getPeerKey } from './advertisementCodec';
+import { EVICTION_RETRY_INTERVAL_MS, LINK_IDLE_MS } from './constants';
 import { Link } from './Link';
 import type { LinkListener } from './Link';
 import { canHoldLink, decideAdmission, listSurplusLinks, selectLinkToEvict } from './linkPolicy';
@@ -44,7 +45,11 @@ export class LinkTable {
     const isDigestDifferent = remoteIdentity.digestPrefix !== localPeer.digestPrefix;
     const request = { direction, peerId: remoteIdentity.peerId, isDigestDifferent };
     const admission = decideAdmission(this.listLinks(), request, localPeer.peerId, clock.getTimeMs());
-    if (!admission.isAdmitted) return null;
+    if (!admission.isAdmitted) {
+      // A linked peer that connects again may have closed the first link unheard.
+      this.findLink(getPeerKey(request.peerId))?.pingIfSilentSince(clock.getTimeMs() - LINK_IDLE_MS);
+      return null;
+    }
 
     const link = new Link({
       id: allocateLinkId(),

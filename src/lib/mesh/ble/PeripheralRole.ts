@@ -35,8 +35,15 @@ export class PeripheralRole {
     const frame = decodeFrame(bytes);
     if (tag === null || frame === null) return;
 
-    if (frame.kind === 'open') this.handleOpen(tag, frame);
-    else this.sessionsByTag.get(tag)?.listener.handleFrame(frame);
+    const session = this.sessionsByTag.get(tag);
+    if (frame.kind === 'open') {
+      this.handleOpen(tag, frame);
+    } else if (session) {
+      session.listener.handleFrame(frame);
+    } else if ('sequence' in frame && this.handshakeLimiter.tryAcquire()) {
+      // The central missed the `close` frame, and a suspended iPhone would never time out by itself.
+      void this.notifyFrame(tag, { kind: 'reset' });
+    }
   }
 
   private handleOpen(tag: number, { frameSize, identity }: HandshakeFrame): void {

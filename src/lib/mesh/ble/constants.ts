@@ -28,7 +28,7 @@ export const SCAN_SCHEDULES = {
   balanced: { windowMs: 10 * SECOND_MS, periodMs: 30 * SECOND_MS },
   saver: { windowMs: 10 * SECOND_MS, periodMs: 2 * MINUTE_MS },
 };
-/** Android ignores scan requests after 5 starts within 30 s. */
+/** Keeps any 30 s to 5 starts. Android drops a sixth without reporting an error. */
 export const MIN_SCAN_RESTART_INTERVAL_MS = 6_500;
 /** Lets a peer that is discovered late in one window and early in the previous one stay nearby. */
 export const NEARBY_GRACE_MS = 10 * SECOND_MS;

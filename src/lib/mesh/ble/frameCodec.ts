@@ -21,10 +21,21 @@ export type ChannelFrame = { kind: 'ack'; ack: number } | (Segment & { ack: numb
 
 export type HandshakeFrame = { kind: 'open' | 'accept'; frameSize: number; identity: Identity };
 
-export type Frame = HandshakeFrame | ChannelFrame | { kind: 'close' };
+/** `reset` answers a segment of a session that the peripheral no longer has. */
+export type Frame = HandshakeFrame | ChannelFrame | { kind: 'close' } | { kind: 'reset' };
 
 /** The index of a kind is its code. */
-const FRAME_KINDS = ['open', 'accept', 'close', 'ack', 'fragment', 'lastFragment', 'ping', 'peerId'] as const;
+const FRAME_KINDS = [
+  'open',
+  'accept',
+  'close',
+  'ack',
+  'fragment',
+  'lastFragment',
+  'ping',
+  'peerId',
+  'reset',
+] as const;
 const COMMON_HEADER_BYTE_COUNT = 3;
 const HANDSHAKE_PEER_ID_OFFSET = 6;
 const IOS_FLAG = 0b1;
@@ -48,6 +59,7 @@ function encodeBody(frame: Frame): Uint8Array {
       );
     }
     case 'close':
+    case 'reset':
       return new Uint8Array();
     case 'ack':
       return Uint8Array.of(frame.ack);
@@ -94,6 +106,7 @@ export function decodeFrame(bytes: Uint8Array): Frame | null {
     case 'accept':
       return decodeHandshake(kind, body);
     case 'close':
+    case 'reset':
       return { kind };
     case 'ack':
       return ack === undefined ? null : { kind, ack };
