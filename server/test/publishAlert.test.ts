@@ -119,6 +119,18 @@ describe('POST /alerts', () => {
   });
 });
 
+it('does not count a relayed alert from a fast clock as an invalid signature', async () => {
+  const { api } = await deployment.startInstance({ INVALID_SIGNATURES_PER_MINUTE: '1' });
+  await api.relayAlert(
+    createSignedAlert(issuer, {
+      issuedAt: createTimestamp(HOUR_MS),
+      expiresAt: createTimestamp(2 * HOUR_MS),
+    }),
+  );
+
+  expect((await api.relayAlert(createSignedAlert(issuer))).status).toBe(201);
+});
+
 describe('after too many invalid signatures from an address', () => {
   async function startThrottledInstance() {
     const { api } = await deployment.startInstance({ INVALID_SIGNATURES_PER_MINUTE: '1' });

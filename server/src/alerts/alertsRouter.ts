@@ -3,7 +3,7 @@ import type { Response } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { authenticateSession } from '../auth/sessions.js';
 import { createSharedQuery } from '../db/batching.js';
-import { HttpError, httpErrors } from '../http/httpErrors.js';
+import { httpErrors, InvalidSignatureError } from '../http/httpErrors.js';
 import type { ServerContext } from '../ServerContext.js';
 import type { Alert } from './alert.js';
 import { readFeedPage } from './feed.js';
@@ -62,7 +62,8 @@ export function createAlertsRouter({ database, config, metrics, addressPolicy }:
     try {
       sendPublishResult(response, await publishAlert(database, request.body as Alert));
     } catch (error) {
-      if (error instanceof HttpError && error.status === 422) await invalidSignatureLimiter.penalty(address);
+      // Other refusals do not count: every phone behind an address uploads the same genuine, future-dated alert.
+      if (error instanceof InvalidSignatureError) await invalidSignatureLimiter.penalty(address);
       throw error;
     }
   });

@@ -10,6 +10,8 @@ export class HttpError extends Error {
   }
 }
 
+export class InvalidSignatureError extends HttpError {}
+
 const BEARER_CHALLENGE = { 'WWW-Authenticate': 'Bearer' };
 
 function createRetryHeader(delayMs: number): Record<string, string> {
@@ -37,7 +39,7 @@ export const httpErrors = {
     new HttpError(413, `The request body exceeds ${maxByteCount} bytes.`),
   unsupportedMediaType: () =>
     new HttpError(415, 'Content-Type must be application/json, in uncompressed UTF-8.'),
-  invalidSignature: () => new HttpError(422, 'The signature does not match the alert.'),
+  invalidSignature: () => new InvalidSignatureError(422, 'The signature does not match the alert.'),
   invalidLifetime: () =>
     new HttpError(422, 'The expiry (expiresAt) must be after issuedAt, by at most 72 hours.'),
   issuedInFuture: () =>
