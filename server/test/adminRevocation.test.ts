@@ -23,6 +23,10 @@ function runCommand(command: string, ...options: string[]) {
   return deployment.runAdmin([command, ...target, ...passwordOption, ...options], NEW_PASSWORD);
 }
 
+function formatFingerprint(keyId: string): string {
+  return keyId.toUpperCase().replace(/.{4}/g, '$& ');
+}
+
 async function listUnrevokedKeys(): Promise<IssuerKey[]> {
   return (await deployment.api.send('GET /issuer-keys')).body.filter(({ revoked }: IssuerKey) => !revoked);
 }
@@ -82,6 +86,15 @@ describe.each(['reset-password', 'disable-account'])('%s', (command) => {
     expect(await listUnrevokedKeys()).toEqual([keptPhone.issuerKey]);
   });
 
+  it('accepts --keep-key as the app displays it', async () => {
+    const fingerprint = formatFingerprint(issuer.issuerKey.keyId);
+
+    const { exitCode } = await runCommand(command, '--yes', '--keep-key', fingerprint);
+
+    expect(exitCode).toBe(0);
+    expect(await listUnrevokedKeys()).toEqual([issuer.issuerKey]);
+  });
+
   it('revokes nothing if --keep-key is mistyped', async () => {
     const { exitCode } = await runCommand(command, '--yes', '--keep-key', 'mistyped');
 
@@ -139,11 +152,7 @@ describe('revoke-key', () => {
   });
 
   it('accepts a keyId in groups and capitals', async () => {
-    await deployment.runAdmin([
-      'revoke-key',
-      issuer.issuerKey.keyId.toUpperCase().replace(/.{4}/g, '$& '),
-      '--yes',
-    ]);
+    await deployment.runAdmin(['revoke-key', formatFingerprint(issuer.issuerKey.keyId), '--yes']);
 
     expect(await listUnrevokedKeys()).toEqual([]);
   });

@@ -13,8 +13,8 @@ import {
 } from './accountChanges.js';
 import type { AccountRevocation } from './accountChanges.js';
 import { confirmRevocation, YES_OPTION } from './confirmRevocation.js';
-import { parseEmail, parseIssuerName, readNewPassword } from './input.js';
-import { withDatabase } from './withDatabase.js';
+import { parseEmail, parseIssuerName, parseKeyId, readNewPassword } from './input.js';
+import { runWithDatabase } from './runWithDatabase.js';
 
 interface AccountOptions {
   email: string;
@@ -31,6 +31,7 @@ const PASSWORD_OPTION = [
 const KEEP_KEY_OPTION = [
   '--keep-key <KEY_ID>',
   'spare this key; the phone that holds it can still sign alerts',
+  parseKeyId,
 ] as const;
 
 async function confirmAccountRevocation(
@@ -55,7 +56,7 @@ export function addAccountCommands(program: Command): void {
     .requiredOption('--name <NAME>', 'the name that recipients see; it cannot be changed', parseIssuerName)
     .option(...PASSWORD_OPTION)
     .action((options: AccountOptions & { name: string }) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const { name, email } = options;
         const passwordHash = await hashPassword(await readNewPassword(options));
         const issuerId = await createIssuer(database, { issuerName: name, email, passwordHash });
@@ -70,7 +71,7 @@ export function addAccountCommands(program: Command): void {
     .requiredOption('--issuer <NAME>', "the organization's name or issuerId", parseIssuerName)
     .option(...PASSWORD_OPTION)
     .action((options: AccountOptions & { issuer: string }) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const passwordHash = await hashPassword(await readNewPassword(options));
         await addAccount(database, { issuerName: options.issuer, email: options.email, passwordHash });
         console.log(`Added the account ${options.email}.`);
@@ -85,7 +86,7 @@ export function addAccountCommands(program: Command): void {
     .option(...KEEP_KEY_OPTION)
     .option(...YES_OPTION)
     .action((options: AccountOptions) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const revocation = await confirmAccountRevocation(
           database,
           options,
@@ -103,7 +104,7 @@ export function addAccountCommands(program: Command): void {
     .option(...KEEP_KEY_OPTION)
     .option(...YES_OPTION)
     .action((options: AccountOptions) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         await disableAccount(
           database,
           await confirmAccountRevocation(database, options, `Disable ${options.email}?`),
@@ -117,7 +118,7 @@ export function addAccountCommands(program: Command): void {
     .description('let a disabled account sign in again; its revoked keys stay revoked')
     .requiredOption(...EMAIL_OPTION)
     .action(({ email }: AccountOptions) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         await enableAccount(database, await getAccount(database, email));
         console.log(`Enabled ${email}.`);
       }),

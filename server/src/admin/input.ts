@@ -34,6 +34,11 @@ export function parseIssuerName(value: string): string {
   return name;
 }
 
+/** Also accepts the fingerprint that the app displays, in groups. */
+export function parseKeyId(value: string): string {
+  return value.replace(/[\s:-]/g, '').toLowerCase();
+}
+
 async function runPrompt<Answer>(prompt: () => Promise<Answer>, alternativeOption: string): Promise<Answer> {
   if (!process.stdin.isTTY) {
     throw new OperatorError(

@@ -5,7 +5,8 @@ import { runWithWriteLock } from '../db/writeLock.js';
 import { findKey, revokeKey } from '../keys/issuerKeys.js';
 import { OperatorError } from '../OperatorError.js';
 import { confirmRevocation, YES_OPTION } from './confirmRevocation.js';
-import { withDatabase } from './withDatabase.js';
+import { parseKeyId } from './input.js';
+import { runWithDatabase } from './runWithDatabase.js';
 
 export function addKeyCommands(program: Command): void {
   program
@@ -16,13 +17,12 @@ export function addKeyCommands(program: Command): void {
   program
     .command('revoke-key')
     .description('revoke a signing key for good and end its sign-ins')
-    .argument('<KEY_ID>', 'a keyId from list-keys')
+    .argument('<KEY_ID>', 'a keyId from list-keys', parseKeyId)
     .option(...YES_OPTION)
     .action((keyId: string, options: { yes?: boolean }) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const { AUTHORITY_PRIVATE_KEY } = loadConfig(authorityConfigSchema);
-        // The app displays a key's fingerprint in groups.
-        const key = await findKey(database, keyId.replace(/[\s:-]/g, '').toLowerCase());
+        const key = await findKey(database, keyId);
         if (key === undefined) throw new OperatorError(`No key has the keyId "${keyId}". See list-keys.`);
         if (key.record.revoked) return console.log(`Key ${key.record.keyId} is already revoked.`);
 

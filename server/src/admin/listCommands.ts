@@ -7,7 +7,7 @@ import { accounts, issuers } from '../db/schema.js';
 import { listKeys } from '../keys/issuerKeys.js';
 import { getAccount } from './accountChanges.js';
 import { printTable } from './printTable.js';
-import { withDatabase } from './withDatabase.js';
+import { runWithDatabase } from './runWithDatabase.js';
 
 interface ListOptions {
   email?: string;
@@ -38,7 +38,7 @@ export function addListCommands(program: Command): void {
     .description('list the organizations and their accounts')
     .option(...JSON_OPTION)
     .action((options: ListOptions) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const rows = await database
           .select({
             issuerId: issuers.id,
@@ -62,7 +62,7 @@ export function addListCommands(program: Command): void {
     .option(...EMAIL_FILTER_OPTION)
     .option(...JSON_OPTION)
     .action((options: ListOptions) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const accountId = await getAccountIdFilter(database, options);
         const rows = (await listKeys(database))
           .filter((key) => accountId === undefined || key.accountId === accountId)
@@ -84,7 +84,7 @@ export function addListCommands(program: Command): void {
     .option('--limit <COUNT>', 'the number of events', parseLimit, DEFAULT_EVENT_LIMIT)
     .option(...JSON_OPTION)
     .action((options: ListOptions & { limit: number }) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const events = await listAuditEvents(
           database,
           options.limit,

@@ -4,7 +4,7 @@ import type { Database } from '../db/database.js';
 import { assertMigrationsApplied } from '../db/migrations.js';
 
 /** Opens the database for the duration of one command. */
-export async function withDatabase(runCommand: (database: Database) => Promise<void>): Promise<void> {
+export async function runWithDatabase(runCommand: (database: Database) => Promise<void>): Promise<void> {
   const database = openDatabase(loadConfig(databaseConfigSchema).DATABASE_URL);
   await assertMigrationsApplied(database);
   try {
