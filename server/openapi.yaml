@@ -26,8 +26,8 @@ paths:
       tags: [auth]
       summary: Sign in and register the phone's signing key
       description: >-
-        `email` ignores case and surrounding spaces. Without `publicKey`, the response describes the account's
-        newest unrevoked key, or has null for `keyId` and `issuerKey`. A token expires after 90 days without use.
+        `email` is trimmed and compared in lowercase. If `publicKey` is absent, `keyId` and `issuerKey` refer to the
+        account's latest key that is not revoked, or are null. A token lapses when it is idle for 90 days.
       requestBody:
         required: true
         content:
@@ -46,7 +46,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ErrorResponse' }
         '409':
-          description: The public key is revoked or belongs to another account.
+          description: Another account registered `publicKey`, or it has been revoked.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ErrorResponse' }
@@ -71,17 +71,19 @@ paths:
       tags: [alerts]
       summary: Read one page of the feed
       description: >-
-        Receive times increase strictly in commit order, so a client that repeats the request with `since` set to
-        `Next-Since` sees every later alert exactly once.
+        Each commit gets a later receive time than the one before it, so a client that repeats the request with
+        `since` set to `Next-Since` sees every later alert exactly once.
       parameters:
         - name: since
           in: query
-          description: Without it, the page holds unexpired alerts only. With it, expired alerts are included.
+          description: >-
+            An exclusive lower bound on the receive time. Without it, the page holds unexpired alerts only. With it,
+            expired alerts are included.
           allowReserved: true
           schema: { type: string, format: date-time }
       responses:
         '200':
-          description: At most 500 alerts that the server received after `since`, oldest first.
+          description: One page of up to 500 alerts, in ascending order of the server's receive time.
           headers:
             Next-Since:
               description: The `since` of the next request. Present on every page, even an empty one.
@@ -350,7 +352,7 @@ components:
       pattern: '^[2-9][0-9]{3}-[0-9]{2}-[0-9]{2}T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]([.][0-9]{3})?Z$'
     KeyId:
       type: string
-      description: The first 16 bytes of the SHA-256 of the raw public key.
+      description: SHA-256 of the decoded public key, truncated to 16 bytes, in hex.
       pattern: '^[0-9a-f]{32}$'
     PublicKey:
       type: string
