@@ -1,5 +1,5 @@
 import { registerApp } from '../src/bootstrap/registerApp';
-import { mountDevPanel, showWorkbench } from './panel/workbench';
+import { mountDevPanel, showPanelLayout } from './panel/panelLayout';
 import { DEV_SERVER_PORT } from './ports';
 import { applyFontScale } from './preview/applyFontScale';
 import { createPreviewPhone } from './preview/createPreviewPhone';
@@ -24,7 +24,7 @@ function startPhone(): void {
 const wideWindowQuery = matchMedia('(min-width: 840px)');
 wideWindowQuery.addEventListener('change', () => location.reload());
 if (wideWindowQuery.matches) {
-  showWorkbench();
+  showPanelLayout();
 } else {
   startPhone();
 }

@@ -7,7 +7,7 @@ const { tsunami, wildfire } = SAMPLE_ALERTS;
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
-function locateWorkbench({ page }: Phone): { screen: FrameLocator; panel: Locator } {
+function locatePanelLayout({ page }: Phone): { screen: FrameLocator; panel: Locator } {
   return {
     screen: page.frameLocator('iframe'),
     panel: page.getByRole('complementary', { name: 'Dev panel' }),
@@ -16,7 +16,7 @@ function locateWorkbench({ page }: Phone): { screen: FrameLocator; panel: Locato
 
 test('the panel is absent at phone width', async ({ openPhone }) => {
   const phone = await openPhone();
-  const { panel } = locateWorkbench(phone);
+  const { panel } = locatePanelLayout(phone);
   await expect(panel.getByText('Phone A', { exact: true })).toBeVisible();
 
   await phone.page.setViewportSize({ width: 390, height: 844 });
@@ -31,7 +31,7 @@ test('switching the network off cuts the socket and HTTP until it is back on', a
 }) => {
   const issuer = await server.signIn();
   const phone = await openPhone();
-  const { screen, panel } = locateWorkbench(phone);
+  const { screen, panel } = locatePanelLayout(phone);
   await phone.waitForPushSubscription();
 
   await panel.getByLabel('Network').uncheck();
@@ -46,8 +46,8 @@ test('switching the network off cuts the socket and HTTP until it is back on', a
 });
 
 test('switching Bluetooth off takes a phone out of the mesh', async ({ openPhone }) => {
-  const phoneA = locateWorkbench(await openPhone({ deviceName: 'a' }));
-  const phoneB = locateWorkbench(await openPhone({ deviceName: 'b' }));
+  const phoneA = locatePanelLayout(await openPhone({ deviceName: 'a' }));
+  const phoneB = locatePanelLayout(await openPhone({ deviceName: 'b' }));
   await expect(phoneB.screen.getByText('1 nearby')).toBeVisible();
 
   await phoneA.panel.getByLabel('Bluetooth', { exact: true }).uncheck();
@@ -57,7 +57,7 @@ test('switching Bluetooth off takes a phone out of the mesh', async ({ openPhone
 });
 
 test('a permission change reaches the running app', async ({ openPhone }) => {
-  const { screen, panel } = locateWorkbench(await openPhone({ permissions: { bluetooth: 'denied' } }));
+  const { screen, panel } = locatePanelLayout(await openPhone({ permissions: { bluetooth: 'denied' } }));
   await expect(screen.getByText('Mesh off')).toBeVisible();
 
   await panel.getByLabel('Bluetooth permission').selectOption('granted');
@@ -66,7 +66,7 @@ test('a permission change reaches the running app', async ({ openPhone }) => {
 });
 
 test('a new position brings an alert into the area', async ({ openPhone }) => {
-  const { screen, panel } = locateWorkbench(await openPhone({ alerts: [wildfire] }));
+  const { screen, panel } = locatePanelLayout(await openPhone({ alerts: [wildfire] }));
   await expect(screen.getByText('No active alerts in your area.')).toBeVisible();
 
   await panel.getByLabel('Position').selectOption('San Luis Obispo');
@@ -76,7 +76,7 @@ test('a new position brings an alert into the area', async ({ openPhone }) => {
 
 test('a tap on the notification of a sample alert opens Alert detail', async ({ openPhone }) => {
   const phone = await openPhone();
-  const { screen, panel } = locateWorkbench(phone);
+  const { screen, panel } = locatePanelLayout(phone);
   await phone.waitForPushSubscription();
   await panel.getByRole('button', { name: 'Load samples' }).click();
 
@@ -86,7 +86,7 @@ test('a tap on the notification of a sample alert opens Alert detail', async ({ 
 });
 
 test('an injected tampered packet is counted', async ({ openPhone }) => {
-  const { screen, panel } = locateWorkbench(await openPhone());
+  const { screen, panel } = locatePanelLayout(await openPhone());
   await screen.getByRole('tab', { name: 'Settings' }).click();
   await screen.getByRole('button', { name: 'Device info' }).click();
 
@@ -97,7 +97,7 @@ test('an injected tampered packet is counted', async ({ openPhone }) => {
 
 test("a phone's data survives a reload and stays out of other phones", async ({ openPhone }) => {
   const phone = await openPhone({ deviceName: 'a' });
-  const { screen, panel } = locateWorkbench(phone);
+  const { screen, panel } = locatePanelLayout(phone);
   await phone.waitForPushSubscription();
   await panel.getByRole('button', { name: 'Load samples' }).click();
   await expect(screen.getByText(tsunami.title)).toBeVisible();

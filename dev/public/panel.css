@@ -1,5 +1,5 @@
 /* The page around the phone. The phone itself is an iframe, so that the app measures a phone-sized window. */
-body.workbench {
+body.panel-layout {
   display: flex;
   justify-content: center;
   align-items: safe center;
@@ -13,11 +13,11 @@ body.workbench {
     sans-serif;
 }
 
-.workbench > :is(#root, .status-bar, .home-indicator) {
+.panel-layout > :is(#root, .status-bar, .home-indicator) {
   display: none;
 }
 
-.workbench > iframe {
+.panel-layout > iframe {
   flex: none;
   width: 390px;
   height: min(844px, 100% - 20px);
@@ -28,7 +28,7 @@ body.workbench {
     0 24px 64px #0008;
 }
 
-.workbench > aside {
+.panel-layout > aside {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
   align-content: start;

@@ -84,13 +84,13 @@ describe('create-issuer', () => {
 });
 
 describe('add-account', () => {
-  it('adds a colleague to the same issuer', async () => {
+  it('adds an account to the same issuer', async () => {
     const issuer = await deployment.createIssuer();
-    const colleague = { ...generateAccount(), issuerName: issuer.issuerName.toLowerCase() };
+    const newAccount = { ...generateAccount(), issuerName: issuer.issuerName.toLowerCase() };
 
-    await runAddAccount(colleague);
+    await runAddAccount(newAccount);
 
-    expect((await deployment.api.sendSignIn(colleague)).body.issuerId).toBe(issuer.issuerKey.issuerId);
+    expect((await deployment.api.sendSignIn(newAccount)).body.issuerId).toBe(issuer.issuerKey.issuerId);
   });
 
   it('refuses an unknown issuer', async () => {

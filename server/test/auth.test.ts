@@ -138,12 +138,12 @@ describe('tokens', () => {
 
   it('are renewed by use', async () => {
     const issuer = await deployment.createIssuer();
-    const ageToken = () =>
+    const backdateSessions = () =>
       deployment.runQuery("update sessions set last_used_at = last_used_at - interval '89 days'");
 
-    await ageToken();
+    await backdateSessions();
     await deployment.api.publishAlert(issuer);
-    await ageToken();
+    await backdateSessions();
 
     expect((await deployment.api.sendAlert(issuer, createSignedAlert(issuer))).status).toBe(201);
   });

@@ -33,12 +33,12 @@ const ZOOM_FACTOR = 2;
 const OVERVIEW_KM_PER_POINT = 12;
 /** Leaves more of the surroundings visible than a fixed view does. */
 const FITTED_ZOOM_FACTOR = 0.7;
-const NUDGE_DISTANCE = 24;
-const NUDGE_ACTIONS = [
-  { name: 'north', label: 'Move pin north', x: 0, y: NUDGE_DISTANCE },
-  { name: 'south', label: 'Move pin south', x: 0, y: -NUDGE_DISTANCE },
-  { name: 'east', label: 'Move pin east', x: -NUDGE_DISTANCE, y: 0 },
-  { name: 'west', label: 'Move pin west', x: NUDGE_DISTANCE, y: 0 },
+const PIN_STEP_DISTANCE = 24;
+const MOVE_PIN_ACTIONS = [
+  { name: 'north', label: 'Move pin north', x: 0, y: PIN_STEP_DISTANCE },
+  { name: 'south', label: 'Move pin south', x: 0, y: -PIN_STEP_DISTANCE },
+  { name: 'east', label: 'Move pin east', x: -PIN_STEP_DISTANCE, y: 0 },
+  { name: 'west', label: 'Move pin west', x: PIN_STEP_DISTANCE, y: 0 },
 ];
 
 /** A map that moves under a fixed pin. It takes the height that its parent leaves. */
@@ -81,8 +81,8 @@ function PickerContent({
     }
   }
 
-  function nudgePin(actionName: string): void {
-    const action = NUDGE_ACTIONS.find(({ name }) => name === actionName);
+  function movePin(actionName: string): void {
+    const action = MOVE_PIN_ACTIONS.find(({ name }) => name === actionName);
     if (action) {
       moveCamera(panCamera(camera, action));
     }
@@ -94,8 +94,8 @@ function PickerContent({
         accessible
         role="img"
         aria-label="Map with a movable pin"
-        accessibilityActions={NUDGE_ACTIONS.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={(event) => nudgePin(event.nativeEvent.actionName)}
+        accessibilityActions={MOVE_PIN_ACTIONS.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={(event) => movePin(event.nativeEvent.actionName)}
         style={StyleSheet.absoluteFill}
       >
         <BaseMap

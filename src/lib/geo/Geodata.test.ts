@@ -64,7 +64,7 @@ describe('searchTowns', () => {
     expect(geodata.searchTowns(query)[0]?.name).toBe(expectedName);
   });
 
-  it('lists the largest namesake first', () => {
+  it('lists towns of the same name by population', () => {
     const countryNames = geodata.searchTowns('London').map(({ countryName }) => countryName);
 
     expect(countryNames.slice(0, 1)).toEqual(['United Kingdom']);

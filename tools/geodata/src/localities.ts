@@ -68,9 +68,9 @@ function createPopulationLookup(
     const measureOffset = (record: PopulationRecord): number =>
       Math.hypot(record.lat - lat, record.lon - lon);
     const isNear = (record: PopulationRecord): boolean => measureOffset(record) < MAX_MATCH_OFFSET_DEGREES;
-    const namesakes = recordsByName.get(createSearchKey(name))?.filter(isNear) ?? [];
+    const sameNameRecords = recordsByName.get(createSearchKey(name))?.filter(isNear) ?? [];
     return (
-      namesakes.sort((first, second) => measureOffset(first) - measureOffset(second))[0] ??
+      sameNameRecords.sort((first, second) => measureOffset(first) - measureOffset(second))[0] ??
       recordsByPosition.get(`${lat},${lon}`)?.[0] ??
       renamedRecords.find((record) => isNear(record) && record.aliases.includes(name))
     );

@@ -10,13 +10,13 @@ import type { PostalRow } from './postalFile';
 /** A row is an outlier beyond both this distance and this multiple of the median distance. */
 const MIN_OUTLIER_DISTANCE_KM = 50;
 const MIN_OUTLIER_DISTANCE_RATIO = 10;
-const MAX_NAMESAKE_DISTANCE_KM = 40;
+const MAX_NAME_MATCH_DISTANCE_KM = 40;
 
 function calculateMedian(values: number[]): number {
   return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? NaN;
 }
 
-/** The sources geocode some localities to a namesake far away, which would drag the centroid with it. */
+/** The sources geocode some rows to a distant locality of the same name, which would skew the centroid. */
 function removeOutliers(rows: PostalRow[]): PostalRow[] {
   const medianPosition = {
     lat: calculateMedian(rows.map(({ lat }) => lat)),
@@ -44,7 +44,7 @@ function createPopulationLookup(localities: Locality[]): (row: PostalRow) => num
   return (row) =>
     entriesByKey
       .get(createSearchKey(row.name))
-      ?.find(({ locality }) => calculateDistanceKm(row, locality) <= MAX_NAMESAKE_DISTANCE_KM)?.locality
+      ?.find(({ locality }) => calculateDistanceKm(row, locality) <= MAX_NAME_MATCH_DISTANCE_KM)?.locality
       .population ?? 0;
 }
 
@@ -56,10 +56,10 @@ export function mergePostalRows(rows: PostalRow[], localities: Locality[]): Post
   return [...groups.values()].map(removeOutliers).map((group) => {
     const centroid = calculateCentroid(group);
     const mainRow = group.reduce((best, row) => {
-      const advantage =
+      const comparison =
         getPopulation(row) - getPopulation(best) ||
         calculateDistanceKm(centroid, best) - calculateDistanceKm(centroid, row);
-      return advantage > 0 ? row : best;
+      return comparison > 0 ? row : best;
     });
     return { ...mainRow, ...centroid };
   });
