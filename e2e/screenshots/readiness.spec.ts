@@ -11,7 +11,8 @@ async function openReadinessCheck(phone: Phone, summary: string): Promise<void> 
 test('all well, and the test alarm', async ({ openPhone }) => {
   const phone = await openPhone();
   await openReadinessCheck(phone, 'Ready for alerts');
-  await phone.captureScreenshot('readiness-ready', { isFullHeight: true });
+  await phone.captureScreenshot('readiness-ready');
+  await phone.captureScreenshot('readiness-ready-full', { isFullHeight: true });
 
   await phone.getButton('Sound test alarm').click();
   await expect(phone.getText(/^Test alarm started/)).toBeVisible();

@@ -73,9 +73,9 @@ export function MeshArt(): ReactElement {
           />
           <Circle cx={ISSUER.x} cy={ISSUER.y} r={40} fill="none" stroke={colors.danger} strokeOpacity={0.4} />
         </Svg>
-        <MeshNode {...ISSUER} radius={27} icon={Megaphone} color={colors.danger} />
+        <NodeGlyph {...ISSUER} radius={27} icon={Megaphone} color={colors.danger} />
         {Object.entries(PHONES).map(([name, { x, y, isReached }]) => (
-          <MeshNode
+          <NodeGlyph
             key={name}
             x={x}
             y={y}
@@ -89,7 +89,7 @@ export function MeshArt(): ReactElement {
   );
 }
 
-interface MeshNodeProps {
+interface NodeGlyphProps {
   x: number;
   y: number;
   radius: number;
@@ -97,7 +97,7 @@ interface MeshNodeProps {
   color: string;
 }
 
-function MeshNode({ x, y, radius, icon: Glyph, color }: MeshNodeProps): ReactElement {
+function NodeGlyph({ x, y, radius, icon: Glyph, color }: NodeGlyphProps): ReactElement {
   const bounds = { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
   return (
     <View style={[styles.node, bounds, { borderColor: applyOpacity(color, 0.7) }]}>

@@ -116,7 +116,7 @@ export function PermissionStep({
         <Banner
           icon={Info}
           color={colors.textSecondary}
-          message="In the background, an iPhone gets online alerts only when iOS wakes the app. Keep Beaconline open in an emergency."
+          message="In the background, online alerts come only when iOS wakes the app. Keep it open in an emergency."
         />
       )}
     </StepLayout>
