@@ -1,11 +1,4 @@
-const ESM_PACKAGES = [
-  '@noble',
-  '@scure',
-  'd3-.*',
-  'internmap',
-  'nanoevents',
-  'react-error-boundary',
-];
+const ESM_PACKAGES = ['@noble', '@scure', 'd3-.*', 'internmap', 'nanoevents', 'react-error-boundary'];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',

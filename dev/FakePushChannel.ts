@@ -1,26 +1,19 @@
-import { createNanoEvents } from 'nanoevents';
 import type { Alert, IssuerKey } from '../src/lib/alerts/alert';
+import { BasePushChannel } from '../src/lib/sync/BasePushChannel';
 import type { PushChannel } from '../src/lib/sync/PushChannel';
 import type { Clock } from '../src/lib/system/Clock';
-import type { Unsubscribe } from '../src/lib/system/events';
-
-interface PushEvents {
-  alert: (alert: unknown) => void;
-  issuerKey: (issuerKey: unknown) => void;
-  subscriptionChange: (isSubscribed: boolean) => void;
-  heartbeat: () => void;
-}
 
 /** Emits scripted alerts on demand or after a delay, and can fail registration. */
-export class FakePushChannel implements PushChannel {
-  private readonly events = createNanoEvents<PushEvents>();
+export class FakePushChannel extends BasePushChannel {
   private serverChannel: PushChannel | null = null;
   private isRegistered = false;
 
   constructor(
     private readonly clock: Clock,
     private readonly shouldFailRegistration: () => boolean,
-  ) {}
+  ) {
+    super();
+  }
 
   /** Delegates registration to `serverChannel`, and emits its messages beside the scripted ones. */
   attachServerChannel(serverChannel: PushChannel): void {
@@ -51,21 +44,5 @@ export class FakePushChannel implements PushChannel {
   unregister(): void {
     this.isRegistered = false;
     this.serverChannel?.unregister();
-  }
-
-  onAlert(listener: PushEvents['alert']): Unsubscribe {
-    return this.events.on('alert', listener);
-  }
-
-  onIssuerKey(listener: PushEvents['issuerKey']): Unsubscribe {
-    return this.events.on('issuerKey', listener);
-  }
-
-  onSubscriptionChange(listener: PushEvents['subscriptionChange']): Unsubscribe {
-    return this.events.on('subscriptionChange', listener);
-  }
-
-  onHeartbeat(listener: PushEvents['heartbeat']): Unsubscribe {
-    return this.events.on('heartbeat', listener);
   }
 }

@@ -42,7 +42,7 @@ it('is not a row', async () => {
   expect([...listVisibleIds(device), ...listHistoryIds(device)]).toEqual([]);
 });
 
-it('replaces the target\'s notification with a quiet "Cancelled" one', async () => {
+it('turns a shown notification into a silent notice of the cancellation', async () => {
   const device = await world.launchDevice();
   await world.publishAlert(alert);
 

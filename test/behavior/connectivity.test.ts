@@ -19,7 +19,7 @@ async function launchDeviceWithPeer() {
   return device;
 }
 
-function silenceServer(response = 'timeout') {
+function stubAllResponses(response = 'timeout') {
   world.server.isPushResponding = false;
   world.server.stubbedResponses.set('*', response);
 }
@@ -51,7 +51,7 @@ describe('the mode', () => {
 
   it('is Mesh only when the feed has been silent for 30 s and a peer is nearby', async () => {
     const device = await launchDeviceWithPeer();
-    silenceServer();
+    stubAllResponses();
 
     await world.clock.advanceBy(29 * SECOND_MS);
 
@@ -60,7 +60,7 @@ describe('the mode', () => {
 
   it('is Offline only when the feed has been silent for 30 s', async () => {
     const device = await world.launchDevice();
-    silenceServer();
+    stubAllResponses();
 
     await world.clock.advanceBy(30 * SECOND_MS - 1);
     expect(getMode(device)).toBe('online');
@@ -70,7 +70,7 @@ describe('the mode', () => {
   });
 
   it('returns to Online by itself when the server does', async () => {
-    silenceServer({ status: 503 });
+    stubAllResponses({ status: 503 });
     const device = await world.launchDevice();
 
     world.server.stubbedResponses.clear();
@@ -80,7 +80,7 @@ describe('the mode', () => {
   });
 
   it('is not Online behind a captive portal', async () => {
-    silenceServer(CAPTIVE_PORTAL_RESPONSE);
+    stubAllResponses(CAPTIVE_PORTAL_RESPONSE);
 
     const device = await world.launchDevice();
 

@@ -11,14 +11,14 @@ import {
   DEFAULT_ISSUER,
 } from '../signedFixtures';
 
-const colleague = createTestIssuer(DEFAULT_ISSUER.issuerKey);
+const sameIssuerKey = createTestIssuer(DEFAULT_ISSUER.issuerKey);
 const otherIssuer = createTestIssuer({ issuerName: 'Campus Safety' });
-const issuers = [DEFAULT_ISSUER, colleague, otherIssuer];
+const issuers = [DEFAULT_ISSUER, sameIssuerKey, otherIssuer];
 
 const alerts = [
   ...issuers.map((issuer) => createSignedAlert({}, issuer)),
   createSignedAlert({ severity: 'critical', ...CENTER_IN_RENO }),
-  createSignedAlert({ issuedAt: formatTimestamp(-DAY_MS) }, colleague),
+  createSignedAlert({ issuedAt: formatTimestamp(-DAY_MS) }, sameIssuerKey),
 ];
 const ITEMS = [
   ...alerts,

@@ -1,4 +1,4 @@
-import { MAX_STORED_ALERT_COUNT, MAX_UNKNOWN_KEY_ALERT_COUNT } from '../../src/lib/alerts/AlertHistory';
+import { MAX_STORED_ALERT_COUNT, MAX_UNKNOWN_KEY_ALERT_COUNT } from '../../src/lib/alerts/retention';
 import { HOUR_MS } from '../../src/lib/system/durations';
 import { listHistoryIds } from '../engine/deviceQueries';
 import { createReceivedAlert } from '../engine/engineFixtures';

@@ -78,16 +78,16 @@ it('reaches an offline phone over the mesh', async () => {
 });
 
 describe('a cancellation by the revoked key', () => {
-  const stolenPhone = createTestIssuer(DEFAULT_ISSUER.issuerKey);
-  const cancellation = createSignedCancellation(alert, stolenPhone);
+  const stolenKey = createTestIssuer(DEFAULT_ISSUER.issuerKey);
+  const cancellation = createSignedCancellation(alert, stolenKey);
 
   async function receiveAndRevoke(alerts) {
     const device = await world.launchDevice();
-    await world.publishIssuerKey(stolenPhone.issuerKey);
+    await world.publishIssuerKey(stolenKey.issuerKey);
     for (const receivedAlert of alerts) {
       await world.publishAlert(receivedAlert);
     }
-    await world.publishIssuerKey(createRevocation(stolenPhone));
+    await world.publishIssuerKey(createRevocation(stolenKey));
     return device;
   }
 

@@ -256,12 +256,12 @@ describe('any other 4xx', () => {
 it("lists the issuer's alerts from all of its phones, and no others", async () => {
   const issuer = await world.launchIssuerDevice();
   const otherIssuer = createTestIssuer({ issuerName: 'Campus Safety' });
-  const colleagueAlert = createSignedAlert();
+  const otherPhoneAlert = createSignedAlert();
   await world.publishIssuerKey(otherIssuer.issuerKey);
   await world.publishAlert(createSignedAlert({}, otherIssuer));
-  await world.publishAlert(colleagueAlert);
+  await world.publishAlert(otherPhoneAlert);
 
   await sendAlert(issuer);
 
-  expect(issuer.engine.alertRepository.listIssuedIds(alert.issuerId)).toEqual([alert.id, colleagueAlert.id]);
+  expect(issuer.engine.alertRepository.listIssuedIds(alert.issuerId)).toEqual([alert.id, otherPhoneAlert.id]);
 });

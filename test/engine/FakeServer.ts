@@ -1,5 +1,6 @@
 import type { Alert, IssuerKey } from '../../src/lib/alerts/alert';
 import { isIdenticalRecord } from '../../src/lib/alerts/validation';
+import type { DeviceRegistration, SignInRequest } from '../../src/lib/api/generated/client';
 import type { Clock } from '../../src/lib/system/Clock';
 import { MINUTE_MS } from '../../src/lib/system/durations';
 import { DEFAULT_ISSUER, signIssuerKey } from '../signedFixtures';
@@ -13,7 +14,7 @@ export interface FakeRequest {
   route: string;
   since?: string;
   token?: string;
-  body: any; // eslint-disable-line @typescript-eslint/no-explicit-any -- each route reads its own JSON shape
+  body: unknown;
 }
 
 export interface FakeResponse {
@@ -90,19 +91,19 @@ export class FakeServer {
       case 'GET /issuer-keys':
         return { status: 200, data: [...this.issuerKeys.values()] };
       case 'POST /devices':
-        this.deviceTokens.add(body.token);
+        this.deviceTokens.add((body as DeviceRegistration).token);
         return { status: 204 };
       case 'POST /auth/login':
-        return this.signIn(body);
+        return this.signIn(body as Required<SignInRequest>);
       case 'POST /auth/logout':
         this.sessionTokens.delete(token);
         return { status: 204 };
       case 'POST /alerts':
         return this.sessionTokens.has(token)
-          ? this.acceptAlert(body)
+          ? this.acceptAlert(body as Alert)
           : { status: 401, data: { message: 'Sign in again.' } };
       case 'POST /relayed-alerts':
-        return this.acceptAlert(body);
+        return this.acceptAlert(body as Alert);
       default:
         throw new Error(`FakeServer has no route ${route}`);
     }
@@ -121,7 +122,7 @@ export class FakeServer {
     return { status: 200, data: alerts, headers: { 'next-since': nextSince, ...link } };
   }
 
-  private signIn({ email, password, publicKey }: typeof TEST_ACCOUNT & { publicKey: string }): FakeResponse {
+  private signIn({ email, password, publicKey }: Required<SignInRequest>): FakeResponse {
     if (email.toLowerCase() !== TEST_ACCOUNT.email || password !== TEST_ACCOUNT.password) {
       return { status: 401, data: { message: 'Wrong email or password.' } };
     }

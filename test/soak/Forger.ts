@@ -33,14 +33,14 @@ export class Forger {
   }
 
   forgeAlert(genuineAlert: Alert): void {
-    const impostor = createTestIssuer(genuineAlert);
+    const forgedIssuer = createTestIssuer(genuineAlert);
     const { signature, keyId, ...fields } = genuineAlert;
     const forgedAlerts = [
       { ...genuineAlert, body: 'All clear.' },
-      createSignedAlert({ ...fields, body: 'Same id, own key.' }, impostor),
-      createSignedCancellation(genuineAlert, impostor),
+      createSignedAlert({ ...fields, body: 'Same id, own key.' }, forgedIssuer),
+      createSignedCancellation(genuineAlert, forgedIssuer),
     ];
-    const issuerKey = { ...impostor.issuerKey, authoritySignature: signature };
+    const issuerKey = { ...forgedIssuer.issuerKey, authoritySignature: signature };
     const items: MeshItem[] = [
       ...forgedAlerts.map((alert) => ({ kind: 'alert' as const, hash: hashMeshItem(alert), alert, hops: 0 })),
       { kind: 'issuerKey', hash: hashMeshItem(issuerKey), issuerKey },

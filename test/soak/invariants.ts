@@ -49,7 +49,7 @@ export function assertReachablePhonesHoldAlerts(world: SoakWorld): void {
   }
 }
 
-function concernsPhone(phone: SoakPhone, alert: Alert): boolean {
+function isRelevantToPhone(phone: SoakPhone, alert: Alert): boolean {
   const { center, radiusKm } = getAlertArea(alert);
   const isOwn = phone.device.engine.issuerAccount.profile.getValue()?.keyId === alert.keyId;
   return (
@@ -61,7 +61,7 @@ function concernsPhone(phone: SoakPhone, alert: Alert): boolean {
 export function assertConcernedPhonesSounded(world: SoakWorld): void {
   for (const alert of listAlertsInForce(world)) {
     for (const phone of world.phones.filter(
-      (each) => concernsPhone(each, alert) && holdsUnexpiredAlert(each, alert),
+      (each) => isRelevantToPhone(each, alert) && holdsUnexpiredAlert(each, alert),
     )) {
       const notification = phone.notifications.find(({ alertId }) => alertId === alert.id);
       const hasSounded = phone.notifications.some(
@@ -81,7 +81,7 @@ export function assertNoExtraSound({ phones, signedAlerts }: SoakWorld): void {
       const sounds = phone.notifications.filter(
         ({ alertId, sound }) => alertId === alert.id && sound !== null,
       );
-      const maxSoundCount = concernsPhone(phone, alert) ? 1 : 0;
+      const maxSoundCount = isRelevantToPhone(phone, alert) ? 1 : 0;
       assert(
         sounds.length <= maxSoundCount,
         `a phone sounded ${sounds.length} times: ${describePair(phone, alert)}`,

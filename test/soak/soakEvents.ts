@@ -110,7 +110,7 @@ function clearHistory(world: SoakWorld): void {
   verifiedIds.forEach((alertId) => deletedAlertIds.add(alertId));
 }
 
-function misadjustClock(world: SoakWorld): void {
+function skewClock(world: SoakWorld): void {
   world.selectItem(world.phones).device.clockErrorMs =
     world.generateInteger(2 * MAX_CLOCK_ERROR_MS) - MAX_CLOCK_ERROR_MS;
 }
@@ -131,5 +131,5 @@ export const SOAK_EVENTS: [(world: SoakWorld) => unknown, number][] = [
   [scheduleKill, 0.1],
   [(world) => world.launchStoppedPhones(), 0.5],
   [clearHistory, 0.08],
-  [misadjustClock, 0.04],
+  [skewClock, 0.04],
 ];

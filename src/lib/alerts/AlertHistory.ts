@@ -6,9 +6,6 @@ import type { AlertStore } from './AlertStore';
 import type { ReceivedAlert } from './ReceivedAlert';
 import type { TombstoneRepository } from './TombstoneRepository';
 
-export const MAX_STORED_ALERT_COUNT = 5_000;
-export const MAX_UNKNOWN_KEY_ALERT_COUNT = 50;
-
 interface AlertHistoryOptions {
   alertStore: AlertStore;
   alertRepository: AlertRepository;
@@ -17,7 +14,7 @@ interface AlertHistoryOptions {
   serverClock: ServerClock;
 }
 
-/** The user's actions on stored alerts, and the retention limits. */
+/** The user's actions on stored alerts. */
 export class AlertHistory {
   constructor(private readonly options: AlertHistoryOptions) {}
 
@@ -37,17 +34,6 @@ export class AlertHistory {
         (stored) => stored.alert.cancelsId === null || this.isCertainlyExpired(stored),
       ),
     );
-  }
-
-  pruneAlerts(): void {
-    const { alertRepository, alertStore } = this.options;
-    const excessUnknownKeyIds = alertRepository.listUnknownKeyIds().slice(MAX_UNKNOWN_KEY_ALERT_COUNT);
-    alertStore.deleteAlerts(alertStore.getAlerts(excessUnknownKeyIds));
-
-    const excessRowCount = alertRepository.countRows() - MAX_STORED_ALERT_COUNT;
-    if (excessRowCount > 0) {
-      alertStore.deleteAlerts(alertStore.getAlerts(alertRepository.listPrunableIds(excessRowCount)));
-    }
   }
 
   private removeAlerts(removedAlerts: ReceivedAlert[]): void {

@@ -5,11 +5,12 @@ import type { KeyRing } from '../keys/KeyRing';
 import type { IngestionOutcome } from '../mesh/MeshInventory';
 import type { ServerClock } from '../system/ServerClock';
 import type { Alert } from './alert';
-import type { AlertHistory } from './AlertHistory';
 import type { AlertLifecycle } from './AlertLifecycle';
+import type { AlertRepository } from './AlertRepository';
 import { calculateExpiryMs } from './alertState';
 import type { AlertStore, CommitOptions } from './AlertStore';
 import type { DeliveryRoute, ReceivedAlert, Verification } from './ReceivedAlert';
+import { pruneAlerts } from './retention';
 import type { TombstoneRepository } from './TombstoneRepository';
 import { isIdenticalRecord, parseAlert } from './validation';
 
@@ -28,7 +29,7 @@ export const ONLINE_SOURCE: AlertSource = { via: 'online', hops: 0 };
 interface AlertIngestionOptions {
   alertStore: AlertStore;
   lifecycle: AlertLifecycle;
-  history: AlertHistory;
+  alertRepository: AlertRepository;
   tombstones: TombstoneRepository;
   keyRing: KeyRing;
   invalidSignatureCounter: Counter;
@@ -62,7 +63,7 @@ export class AlertIngestion {
   constructor(private readonly options: AlertIngestionOptions) {}
 
   ingestAlert(input: unknown, source: AlertSource, commitOptions?: CommitOptions): AlertOutcome {
-    const { alertStore, history, invalidSignatureCounter, keyRing } = this.options;
+    const { alertRepository, alertStore, invalidSignatureCounter, keyRing } = this.options;
     const alert = parseAlert(input);
     const outcome = alert ? this.stageAlert(alert, source) : 'invalid';
     alertStore.commitChanges(commitOptions);
@@ -70,7 +71,7 @@ export class AlertIngestion {
     if (outcome === 'invalid') {
       invalidSignatureCounter.incrementCount();
     } else if (outcome !== 'duplicate') {
-      history.pruneAlerts();
+      pruneAlerts(alertStore, alertRepository);
     }
     if (alert && !keyRing.getKey(alert.keyId)) {
       this.events.emit('unknownKey');

@@ -4,7 +4,7 @@ import canonicalize from 'canonicalize';
 
 const textEncoder = new TextEncoder();
 
-/** The UTF-8 bytes of the RFC 8785 canonical JSON. Throws if `value` holds NaN or Infinity. */
+/** What a signature covers: `value` serialized by RFC 8785, in UTF-8. Throws if `value` holds NaN or Infinity. */
 export function encodeCanonicalJson(value: object): Uint8Array {
   return textEncoder.encode(canonicalize(value));
 }

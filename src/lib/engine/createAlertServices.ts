@@ -37,13 +37,12 @@ export function createAlertServices(context: EngineContext): AlertServices {
     userArea: new UserArea(settings, liveLocation),
     invalidSignatureCounter: new Counter('invalidSignatures', database, errors),
   };
-  const history = new AlertHistory({ ...context, ...baseServices });
   const lifecycle = new AlertLifecycle({ ...context, ...baseServices });
   return {
     ...baseServices,
-    history,
+    history: new AlertHistory({ ...context, ...baseServices }),
     lifecycle,
-    alertIngestion: new AlertIngestion({ ...context, ...baseServices, history, lifecycle }),
+    alertIngestion: new AlertIngestion({ ...context, ...baseServices, lifecycle }),
     keyIngestion: new KeyIngestion({ ...context, ...baseServices, lifecycle }),
     notifications: new NotificationDispatcher({ ...context, ...baseServices }),
   };

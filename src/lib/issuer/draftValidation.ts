@@ -34,7 +34,7 @@ export type DraftValidation =
   { validDraft: ValidDraft; errors: null } | { validDraft: null; errors: DraftErrors };
 
 /** Cleans pasted text: other line endings become line feeds, tabs become spaces, other controls are dropped. */
-export function cleanBody(text: string): string {
+export function normalizeBody(text: string): string {
   return text
     .replace(/\r\n?|[\v\f\u0085]/g, '\n')
     .replace(/\t/g, ' ')
@@ -42,8 +42,8 @@ export function cleanBody(text: string): string {
     .trim();
 }
 
-export function cleanTitle(text: string): string {
-  return cleanBody(text).replace(/\s+/g, ' ');
+export function normalizeTitle(text: string): string {
+  return normalizeBody(text).replace(/\s+/g, ' ');
 }
 
 export function countCodePoints(text: string): number {
@@ -82,8 +82,8 @@ const sendableFieldsSchema = z.object({
 export function validateDraft(draft: Draft, nowMs: number): DraftValidation {
   const result = sendableFieldsSchema.safeParse({
     ...draft,
-    title: cleanTitle(draft.title),
-    body: cleanBody(draft.body),
+    title: normalizeTitle(draft.title),
+    body: normalizeBody(draft.body),
     expiry: resolveExpiryMs(draft.expiry, nowMs) - nowMs,
   });
   if (result.success) {

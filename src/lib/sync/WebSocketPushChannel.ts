@@ -1,10 +1,9 @@
-import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { SECOND_MS } from '../system/durations';
-import type { Unsubscribe } from '../system/events';
 import { Timer } from '../system/Timer';
 import { applyJitter } from './applyJitter';
-import type { PushChannel, PushChannelOptions } from './PushChannel';
+import { BasePushChannel } from './BasePushChannel';
+import type { PushChannelOptions } from './PushChannel';
 
 // Together these detect a dead socket within the 30 s after which the feed counts as unreachable.
 const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
@@ -22,13 +21,6 @@ const serverMessageSchema = z.discriminatedUnion('type', [
 
 export type PushSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 
-interface PushEvents {
-  alert: (alert: unknown) => void;
-  issuerKey: (issuerKey: unknown) => void;
-  subscriptionChange: (isSubscribed: boolean) => void;
-  heartbeat: () => void;
-}
-
 function parseServerMessage(data: unknown): z.infer<typeof serverMessageSchema> | undefined {
   try {
     return serverMessageSchema.parse(JSON.parse(String(data)));
@@ -38,8 +30,7 @@ function parseServerMessage(data: unknown): z.infer<typeof serverMessageSchema> 
   }
 }
 
-export class WebSocketPushChannel implements PushChannel {
-  private readonly events = createNanoEvents<PushEvents>();
+export class WebSocketPushChannel extends BasePushChannel {
   private readonly heartbeatTimer: Timer;
   private readonly responseTimer: Timer;
   private readonly reconnectTimer: Timer;
@@ -53,6 +44,7 @@ export class WebSocketPushChannel implements PushChannel {
     private readonly options: PushChannelOptions,
     private readonly createSocket: (url: string) => PushSocket = (url) => new WebSocket(url),
   ) {
+    super();
     this.heartbeatTimer = new Timer(options.clock, () => this.sendMessage({ type: 'ping' }));
     this.responseTimer = new Timer(options.clock, () => this.handleFailure());
     this.reconnectTimer = new Timer(options.clock, () => void this.connect());
@@ -69,22 +61,6 @@ export class WebSocketPushChannel implements PushChannel {
     this.isEnabled = false;
     this.reconnectTimer.cancel();
     this.closeSocket();
-  }
-
-  onAlert(listener: PushEvents['alert']): Unsubscribe {
-    return this.events.on('alert', listener);
-  }
-
-  onIssuerKey(listener: PushEvents['issuerKey']): Unsubscribe {
-    return this.events.on('issuerKey', listener);
-  }
-
-  onSubscriptionChange(listener: PushEvents['subscriptionChange']): Unsubscribe {
-    return this.events.on('subscriptionChange', listener);
-  }
-
-  onHeartbeat(listener: PushEvents['heartbeat']): Unsubscribe {
-    return this.events.on('heartbeat', listener);
   }
 
   private async connect(): Promise<void> {

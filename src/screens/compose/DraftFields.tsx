@@ -8,8 +8,8 @@ import { severityColors } from '../../design-system';
 import { CATEGORIES, SEVERITIES } from '../../lib/alerts/alert';
 import type { Draft } from '../../lib/issuer/draft';
 import {
-  cleanBody,
-  cleanTitle,
+  normalizeBody,
+  normalizeTitle,
   countCodePoints,
   MAX_BODY_LENGTH,
   MAX_TITLE_LENGTH,
@@ -53,7 +53,7 @@ export function DraftFields({ draft, errors, registerField, onChange }: DraftFie
           placeholder="What is happening"
           value={draft.title}
           error={errors.title}
-          counter={{ count: countCodePoints(cleanTitle(draft.title)), limit: MAX_TITLE_LENGTH }}
+          counter={{ count: countCodePoints(normalizeTitle(draft.title)), limit: MAX_TITLE_LENGTH }}
           // A long title wraps, so that all of it can be checked.
           multiline
           minLineCount={1}
@@ -71,7 +71,7 @@ export function DraftFields({ draft, errors, registerField, onChange }: DraftFie
           placeholder="What people must do"
           value={draft.body}
           error={errors.body}
-          counter={{ count: countCodePoints(cleanBody(draft.body)), limit: MAX_BODY_LENGTH }}
+          counter={{ count: countCodePoints(normalizeBody(draft.body)), limit: MAX_BODY_LENGTH }}
           multiline
           autoComplete="off"
           onChangeText={(body) => onChange({ body })}

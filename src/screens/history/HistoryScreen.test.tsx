@@ -13,7 +13,7 @@ import { renderApp } from '../../../test/ui/renderApp';
 import type { RenderAppOptions, TestApp } from '../../../test/ui/renderApp';
 import { START_TIME_MS } from '../../../test/VirtualClock';
 import type { Alert } from '../../lib/alerts/alert';
-import { MAX_STORED_ALERT_COUNT } from '../../lib/alerts/AlertHistory';
+import { MAX_STORED_ALERT_COUNT } from '../../lib/alerts/retention';
 import { DAY_MS, MINUTE_MS } from '../../lib/system/durations';
 import * as rowContentModule from './HistoryRowContent';
 
