@@ -31,15 +31,15 @@ export function validateAlert(alert: Alert): void {
 
   const issuedAtMs = parseTimestamp('issuedAt', alert.issuedAt);
   const lifetimeMs = parseTimestamp('expiresAt', alert.expiresAt) - issuedAtMs;
-  if (lifetimeMs <= 0 || lifetimeMs > MAX_LIFETIME_MS) throw httpErrors.invalidLifetime();
-  if (issuedAtMs > Date.now() + MAX_CLOCK_SKEW_MS) throw httpErrors.issuedInFuture();
+  if (lifetimeMs <= 0 || lifetimeMs > MAX_LIFETIME_MS) throw httpErrors.createInvalidLifetimeError();
+  if (issuedAtMs > Date.now() + MAX_CLOCK_SKEW_MS) throw httpErrors.createIssuedInFutureError();
 }
 
 function parseTimestamp(field: string, timestamp: string): number {
   const date = new Date(timestamp);
   // Date turns 31 February into a day of March, so the parsed date must reproduce the text.
   if (Number.isNaN(date.getTime()) || !date.toISOString().startsWith(timestamp.slice(0, -1))) {
-    throw httpErrors.invalidField(field, 'is not a calendar date');
+    throw httpErrors.createInvalidFieldError(field, 'is not a calendar date');
   }
   return date.getTime();
 }

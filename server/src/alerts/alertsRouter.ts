@@ -13,7 +13,7 @@ import type { PublishResult } from './publishAlert.js';
 function parseSinceMs(text: string): number {
   const sinceMs = Date.parse(text);
   // The date-time format also admits leap seconds, which Date does not.
-  if (Number.isNaN(sinceMs)) throw httpErrors.invalidField('since', 'is not a calendar date');
+  if (Number.isNaN(sinceMs)) throw httpErrors.createInvalidFieldError('since', 'is not a calendar date');
   return sinceMs;
 }
 
@@ -58,7 +58,7 @@ export function createAlertsRouter({ database, config, metrics, addressPolicy }:
   router.post('/relayed-alerts', async (request, response) => {
     const address = addressPolicy.getClientAddress(request);
     const failures = await invalidSignatureLimiter.get(address);
-    if (failures?.remainingPoints === 0) throw httpErrors.tooManyRequests(failures.msBeforeNext);
+    if (failures?.remainingPoints === 0) throw httpErrors.createTooManyRequestsError(failures.msBeforeNext);
     try {
       sendPublishResult(response, await publishAlert(database, request.body as Alert));
     } catch (error) {

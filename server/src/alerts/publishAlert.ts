@@ -28,19 +28,20 @@ export async function publishAlert(
   validateAlert(alert);
   const json = toCanonicalJson(alert);
   const key = await getSigningKey(database, alert);
-  if (sender !== undefined && sender.issuerId !== alert.issuerId) throw httpErrors.foreignKey();
+  if (sender !== undefined && sender.issuerId !== alert.issuerId) throw httpErrors.createForeignKeyError();
 
   // After an outage, thousands of phones upload the same alert. Its copies need no verification or lock.
   if ((await findAlertJson(database, alert.id)) === json) return 'duplicate';
 
   const { signature, ...signedFields } = alert;
-  if (!verifyFields(signedFields, signature, key.record.publicKey)) throw httpErrors.invalidSignature();
+  if (!verifyFields(signedFields, signature, key.record.publicKey))
+    throw httpErrors.createInvalidSignatureError();
 
   return runWithWriteLock(database, async (transaction) => {
     // The key may have been revoked, or the alert stored, since the checks above.
     await getSigningKey(transaction, alert);
     if (!(await insertAlert(transaction, alert, json))) {
-      if ((await findAlertJson(transaction, alert.id)) !== json) throw httpErrors.alertIdInUse();
+      if ((await findAlertJson(transaction, alert.id)) !== json) throw httpErrors.createAlertIdInUseError();
       return 'duplicate';
     }
     await recordAuditEvent(transaction, {
@@ -59,10 +60,10 @@ export async function publishAlert(
 
 async function getSigningKey(database: QueryRunner, alert: Alert): Promise<StoredKey> {
   const key = await findKey(database, alert.keyId);
-  if (key === undefined) throw httpErrors.unknownKey();
-  if (key.record.revoked) throw httpErrors.revokedKey();
-  if (key.record.issuerId !== alert.issuerId) throw httpErrors.issuerMismatch('issuerId');
-  if (key.record.issuerName !== alert.issuerName) throw httpErrors.issuerMismatch('issuerName');
+  if (key === undefined) throw httpErrors.createUnknownKeyError();
+  if (key.record.revoked) throw httpErrors.createRevokedKeyError();
+  if (key.record.issuerId !== alert.issuerId) throw httpErrors.createIssuerMismatchError('issuerId');
+  if (key.record.issuerName !== alert.issuerName) throw httpErrors.createIssuerMismatchError('issuerName');
   return key;
 }
 

@@ -61,7 +61,7 @@ export class LoginThrottle {
 
   private async incrementWithinLimit(key: string, limit: number): Promise<void> {
     const { consumedPoints, msBeforeNext } = await this.counters.penalty(key);
-    if (consumedPoints > limit) throw httpErrors.tooManySignIns(msBeforeNext);
+    if (consumedPoints > limit) throw httpErrors.createTooManySignInsError(msBeforeNext);
   }
 }
 

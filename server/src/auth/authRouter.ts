@@ -20,7 +20,7 @@ export function createAuthRouter(context: ServerContext): Router {
     const email = normalizeEmail(body.email);
     assertPlainText({ email });
     if (body.publicKey !== undefined && !isValidPublicKey(body.publicKey)) {
-      throw httpErrors.invalidField('publicKey', 'is not a valid Ed25519 public key');
+      throw httpErrors.createInvalidFieldError('publicKey', 'is not a valid Ed25519 public key');
     }
 
     const address = addressPolicy.getClientAddress(request);

@@ -43,7 +43,7 @@ export async function authenticateSession(database: QueryRunner, authorization =
       ),
     )
     .returning({ accountId: sessions.accountId, issuerId: accounts.issuerId });
-  if (session === undefined) throw httpErrors.invalidToken();
+  if (session === undefined) throw httpErrors.createInvalidTokenError();
   return { ...session, tokenHash };
 }
 

@@ -36,7 +36,7 @@ export async function verifyCredentials(
   if (account?.disabledAt === null && isPasswordCorrect) return account;
 
   await recordAuditEvent(database, { type: 'sign_in.failed', accountId: account?.id, address });
-  throw httpErrors.wrongCredentials();
+  throw httpErrors.createWrongCredentialsError();
 }
 
 export function signIn(
@@ -49,7 +49,7 @@ export function signIn(
     // An operator may have reset the password or disabled the account while the password was being hashed.
     const currentAccount = await findAccount(transaction, account.email);
     if (currentAccount?.passwordHash !== account.passwordHash || currentAccount.disabledAt !== null) {
-      throw httpErrors.wrongCredentials();
+      throw httpErrors.createWrongCredentialsError();
     }
 
     const issuerKey =
@@ -80,7 +80,7 @@ async function findOrRegisterKey(
 ): Promise<IssuerKey> {
   const key = await findKey(transaction, deriveKeyId(publicKey));
   if (key === undefined) return registerKey(transaction, account, publicKey, authorityPrivateKey);
-  if (key.accountId !== account.id) throw httpErrors.publicKeyInUse();
-  if (key.record.revoked) throw httpErrors.publicKeyRevoked();
+  if (key.accountId !== account.id) throw httpErrors.createPublicKeyInUseError();
+  if (key.record.revoked) throw httpErrors.createPublicKeyRevokedError();
   return key.record;
 }

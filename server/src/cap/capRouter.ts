@@ -15,7 +15,7 @@ export function createCapRouter({ database }: ServerContext): Router {
 
   router.get('/cap/alerts/:id.xml', async (request, response) => {
     const message = await findCapMessage(database, request.params.id);
-    if (message === undefined) throw httpErrors.alertNotFound();
+    if (message === undefined) throw httpErrors.createAlertNotFoundError();
     response.type(CAP_MEDIA_TYPE).send(renderCapDocument(message));
   });
 

@@ -33,6 +33,7 @@ export class AddressPolicy {
   async countRequest(address: string): Promise<void> {
     // Unlike consume, penalty resolves when the limit is exceeded.
     const { consumedPoints, msBeforeNext } = await this.requestLimiter.penalty(address);
-    if (consumedPoints > this.requestLimiter.points) throw httpErrors.tooManyRequests(msBeforeNext);
+    if (consumedPoints > this.requestLimiter.points)
+      throw httpErrors.createTooManyRequestsError(msBeforeNext);
   }
 }

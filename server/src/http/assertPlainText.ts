@@ -7,7 +7,10 @@ const FORBIDDEN_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/u;
 export function assertPlainText(fields: Record<string, string>): void {
   for (const [field, text] of Object.entries(fields)) {
     if (FORBIDDEN_CHARACTER_PATTERN.test(text)) {
-      throw httpErrors.invalidField(field, 'contains a control character or an incomplete character');
+      throw httpErrors.createInvalidFieldError(
+        field,
+        'contains a control character or an incomplete character',
+      );
     }
   }
 }

@@ -47,7 +47,7 @@ export function createApp(context: ServerContext): Express {
   app.use(createCapRouter(context));
 
   app.use(() => {
-    throw httpErrors.routeNotFound();
+    throw httpErrors.createRouteNotFoundError();
   });
   app.use(createErrorHandler(logger));
   return app;

@@ -8,10 +8,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (error instanceof HttpError) return error;
     if (isDatabaseUnavailable(error)) {
       logger.warn({ error }, 'The database is unavailable');
-      return httpErrors.unavailable();
+      return httpErrors.createUnavailableError();
     }
     logger.error({ error }, 'Unexpected error');
-    return httpErrors.internalError();
+    return httpErrors.createInternalError();
   }
 
   return (error, _request, response, next) => {

@@ -20,41 +20,51 @@ function createRetryHeader(delayMs: number): Record<string, string> {
 
 /** Every error response of the API. The app shows these messages to the issuer. */
 export const httpErrors = {
-  invalidField: (field: string, problem: string) => new HttpError(400, `${field} ${problem}.`),
-  malformedRequest: (problem: string) => new HttpError(400, `The request is malformed: ${problem}.`),
-  wrongCredentials: () => new HttpError(401, 'Wrong email or password.'),
-  invalidToken: () => new HttpError(401, 'Your sign-in has ended. Sign in again.', BEARER_CHALLENGE),
-  unknownKey: () => new HttpError(403, 'The signing key (keyId) is not registered. Sign in again.'),
-  revokedKey: () => new HttpError(403, 'The signing key (keyId) has been revoked. Sign in again.'),
-  foreignKey: () => new HttpError(403, 'The signing key (keyId) belongs to another issuer.'),
-  issuerMismatch: (field: string) => new HttpError(403, `${field} does not match the signing key's issuer.`),
-  routeNotFound: () => new HttpError(404, 'There is no such route.'),
-  alertNotFound: () => new HttpError(404, 'No CAP message has this id.'),
-  methodNotAllowed: (headers?: Record<string, string>) =>
+  createInvalidFieldError: (field: string, problem: string): HttpError =>
+    new HttpError(400, `${field} ${problem}.`),
+  createMalformedRequestError: (problem: string): HttpError =>
+    new HttpError(400, `The request is malformed: ${problem}.`),
+  createWrongCredentialsError: (): HttpError => new HttpError(401, 'Wrong email or password.'),
+  createInvalidTokenError: (): HttpError =>
+    new HttpError(401, 'Your sign-in has ended. Sign in again.', BEARER_CHALLENGE),
+  createUnknownKeyError: (): HttpError =>
+    new HttpError(403, 'The signing key (keyId) is not registered. Sign in again.'),
+  createRevokedKeyError: (): HttpError =>
+    new HttpError(403, 'The signing key (keyId) has been revoked. Sign in again.'),
+  createForeignKeyError: (): HttpError =>
+    new HttpError(403, 'The signing key (keyId) belongs to another issuer.'),
+  createIssuerMismatchError: (field: string): HttpError =>
+    new HttpError(403, `${field} does not match the signing key's issuer.`),
+  createRouteNotFoundError: (): HttpError => new HttpError(404, 'There is no such route.'),
+  createAlertNotFoundError: (): HttpError => new HttpError(404, 'No CAP message has this id.'),
+  createMethodNotAllowedError: (headers?: Record<string, string>): HttpError =>
     new HttpError(405, 'The route does not support this method.', headers),
-  publicKeyRevoked: () => new HttpError(409, 'This signing key (publicKey) has been revoked.'),
-  publicKeyInUse: () => new HttpError(409, 'This signing key (publicKey) belongs to another account.'),
-  alertIdInUse: () => new HttpError(409, 'A different alert already has this id.'),
-  bodyTooLarge: (maxByteCount: number) =>
+  createPublicKeyRevokedError: (): HttpError =>
+    new HttpError(409, 'This signing key (publicKey) has been revoked.'),
+  createPublicKeyInUseError: (): HttpError =>
+    new HttpError(409, 'This signing key (publicKey) belongs to another account.'),
+  createAlertIdInUseError: (): HttpError => new HttpError(409, 'A different alert already has this id.'),
+  createBodyTooLargeError: (maxByteCount: number): HttpError =>
     new HttpError(413, `The request body exceeds ${maxByteCount} bytes.`),
-  unsupportedMediaType: () =>
+  createUnsupportedMediaTypeError: (): HttpError =>
     new HttpError(415, 'Content-Type must be application/json, in uncompressed UTF-8.'),
-  invalidSignature: () => new InvalidSignatureError(422, 'The signature does not match the alert.'),
-  invalidLifetime: () =>
+  createInvalidSignatureError: (): HttpError =>
+    new InvalidSignatureError(422, 'The signature does not match the alert.'),
+  createInvalidLifetimeError: (): HttpError =>
     new HttpError(422, 'The expiry (expiresAt) must be after issuedAt, by at most 72 hours.'),
-  issuedInFuture: () =>
+  createIssuedInFutureError: (): HttpError =>
     new HttpError(422, "The alert's time (issuedAt) is over 10 minutes ahead. Check the phone's clock."),
-  upgradeRequired: () =>
+  createUpgradeRequiredError: (): HttpError =>
     new HttpError(426, 'This route needs a WebSocket handshake.', { Upgrade: 'websocket' }),
-  tooManyRequests: (delayMs: number) =>
+  createTooManyRequestsError: (delayMs: number): HttpError =>
     new HttpError(429, 'Too many requests from this network. Try again shortly.', createRetryHeader(delayMs)),
-  tooManySignIns: (delayMs: number) =>
+  createTooManySignInsError: (delayMs: number): HttpError =>
     new HttpError(
       429,
       `Too many failed sign-ins. Try again in ${Math.ceil(delayMs / MINUTE_MS)} min, or from another network.`,
       createRetryHeader(delayMs),
     ),
-  internalError: () => new HttpError(500, 'The server failed to handle the request.'),
-  unavailable: () =>
+  createInternalError: (): HttpError => new HttpError(500, 'The server failed to handle the request.'),
+  createUnavailableError: (): HttpError =>
     new HttpError(503, 'The server is unavailable. Try again shortly.', createRetryHeader(5 * SECOND_MS)),
 };

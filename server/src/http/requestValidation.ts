@@ -28,19 +28,20 @@ interface RejectedRequest extends Error {
 function describeSchemaViolation({
   errors: [violation],
 }: InstanceType<typeof validatorErrors.BadRequest>): HttpError {
-  if (violation === undefined) return httpErrors.malformedRequest('it does not follow the API contract');
+  if (violation === undefined)
+    return httpErrors.createMalformedRequestError('it does not follow the API contract');
   // The path has the form /body/title or /query/since, and the errorCode the form pattern.openapi.validation.
   const field = violation.path.split('/').at(-1) || 'body';
   const keyword = violation.errorCode?.split('.')[0];
   if (keyword !== undefined) {
-    return httpErrors.invalidField(
+    return httpErrors.createInvalidFieldError(
       field,
       PROBLEM_BY_KEYWORD[keyword] ?? violation.message.replace('NOT', 'not'),
     );
   }
   return violation.path.startsWith('/query/')
-    ? httpErrors.invalidField(field, 'is empty or not a known query parameter')
-    : httpErrors.malformedRequest(violation.message);
+    ? httpErrors.createInvalidFieldError(field, 'is empty or not a known query parameter')
+    : httpErrors.createMalformedRequestError(violation.message);
 }
 
 function translateError(error: RejectedRequest): Error {
@@ -48,19 +49,19 @@ function translateError(error: RejectedRequest): Error {
   switch (error.status) {
     case 400:
       // The parser's own message quotes the body, which can hold a password.
-      return httpErrors.malformedRequest(
+      return httpErrors.createMalformedRequestError(
         error.type === 'entity.parse.failed' ? 'the body is not a JSON object' : error.message,
       );
     case 401:
-      return httpErrors.invalidToken();
+      return httpErrors.createInvalidTokenError();
     case 404:
-      return httpErrors.routeNotFound();
+      return httpErrors.createRouteNotFoundError();
     case 405:
-      return httpErrors.methodNotAllowed(error.headers);
+      return httpErrors.createMethodNotAllowedError(error.headers);
     case 413:
-      return httpErrors.bodyTooLarge(MAX_BODY_BYTE_COUNT);
+      return httpErrors.createBodyTooLargeError(MAX_BODY_BYTE_COUNT);
     case 415:
-      return httpErrors.unsupportedMediaType();
+      return httpErrors.createUnsupportedMediaTypeError();
     default:
       return error;
   }

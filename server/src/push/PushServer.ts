@@ -44,7 +44,7 @@ export class PushServer {
       },
     };
     this.webSocketServer.on('wsClientError', (error, stream) =>
-      rejectUpgrade(stream, httpErrors.malformedRequest(error.message)),
+      rejectUpgrade(stream, httpErrors.createMalformedRequestError(error.message)),
     );
   }
 
@@ -53,12 +53,12 @@ export class PushServer {
     const address = addressPolicy.getClientAddress(request);
     try {
       await addressPolicy.countRequest(address);
-      if (request.url?.split('?')[0] !== '/push') throw httpErrors.routeNotFound();
+      if (request.url?.split('?')[0] !== '/push') throw httpErrors.createRouteNotFoundError();
       if ((this.unsubscribedByAddress.get(address)?.size ?? 0) >= config.MAX_UNSUBSCRIBED_SOCKETS) {
-        throw httpErrors.tooManyRequests(SUBSCRIBE_TIMEOUT_MS);
+        throw httpErrors.createTooManyRequestsError(SUBSCRIBE_TIMEOUT_MS);
       }
     } catch (error) {
-      return rejectUpgrade(stream, error instanceof HttpError ? error : httpErrors.internalError());
+      return rejectUpgrade(stream, error instanceof HttpError ? error : httpErrors.createInternalError());
     }
 
     this.webSocketServer.handleUpgrade(request, stream, head, (webSocket) => {

@@ -17,7 +17,7 @@ export function createPushRouter({ database }: ServerContext): Router {
 
   // WebSocket handshakes go to PushServer and never reach Express.
   router.get('/push', () => {
-    throw httpErrors.upgradeRequired();
+    throw httpErrors.createUpgradeRequiredError();
   });
 
   return router;
