@@ -38,7 +38,7 @@ const PERMISSION_TEXTS = {
   location: {
     icon: Navigation,
     color: colors.accent,
-    title: 'Get alerts for where you are',
+    title: 'Get alerts for where\u00A0you\u00A0are',
     message: 'Your location picks out the alerts that concern you. It stays on this phone.',
     requestLabel: 'Allow location',
     grantedText: 'Location is allowed.',
