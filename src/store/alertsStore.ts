@@ -6,6 +6,9 @@ import type { Engine } from '../lib/engine/createEngine';
 import { describeIssuedAlert } from '../lib/issuer/issuedAlert';
 import type { IssuedAlert } from '../lib/issuer/issuedAlert';
 
+/** Several screens' worth of rows, which still load within one frame on Hermes. */
+export const HISTORY_PAGE_ROW_COUNT = 25;
+
 /** Each change of an alert replaces the state, so a query can be memoized on it. */
 export interface AlertsState {
   activeAlerts: ReceivedAlert[];

@@ -28,7 +28,7 @@ export class AlertLifecycle {
 
   start(): void {
     const { alertStore, serverClock, userArea } = this.options;
-    alertStore.events.on('change', () => this.scheduleNextExpiry());
+    alertStore.events.on('change', ({ changedAlerts }) => this.scheduleExpiry(changedAlerts));
     serverClock.events.on('correction', (differenceMs) => this.applyClockCorrection(differenceMs));
     userArea.onChange(() => this.updateActiveAlerts());
     this.updateActiveAlerts();
@@ -66,7 +66,8 @@ export class AlertLifecycle {
       }
     }
     alertStore.commitChanges();
-    this.scheduleNextExpiry();
+    this.expiryTimer.cancel();
+    this.scheduleExpiry(alertStore.listActiveAlerts());
   }
 
   /** A clock that was behind made alerts look future-dated, and so shortened their lifetime. */
@@ -83,12 +84,12 @@ export class AlertLifecycle {
   }
 
   /** Expires an alert on time, so that all phones drop it from their mesh inventories together. */
-  private scheduleNextExpiry(): void {
-    const { alertStore, serverClock } = this.options;
-    const expiryTimesMs = alertStore.listActiveAlerts().map(({ expiresAtMs }) => expiresAtMs);
-    const delayMs = Math.min(...expiryTimesMs) - serverClock.getTimeMs();
+  private scheduleExpiry(receivedAlerts: ReceivedAlert[]): void {
+    const { clock, serverClock } = this.options;
+    const activeAlerts = receivedAlerts.filter(({ state }) => state === 'active');
+    const delayMs = Math.min(...activeAlerts.map(({ expiresAtMs }) => expiresAtMs)) - serverClock.getTimeMs();
     if (delayMs <= MAX_ALERT_LIFETIME_MS) {
-      this.expiryTimer.restart(delayMs);
+      this.expiryTimer.fireBy(clock.getTimeMs() + delayMs);
     }
   }
 }

@@ -23,6 +23,6 @@ export function compareAlertPriority(first: Alert, second: Alert): number {
   return (
     Number(second.cancelsId !== null) - Number(first.cancelsId !== null) ||
     getSeverityRank(second.severity) - getSeverityRank(first.severity) ||
-    Date.parse(second.issuedAt) - Date.parse(first.issuedAt)
+    Number(second.issuedAt > first.issuedAt) - Number(second.issuedAt < first.issuedAt)
   );
 }

@@ -14,19 +14,17 @@ interface InventorySources {
   nowMs: number;
 }
 
-function isRelayable({ alert, verification }: ReceivedAlert, keyRing: KeyRing, nowMs: number): boolean {
+function isRelayable({ alert, verification }: ReceivedAlert, keyRing: KeyRing, maxIssuedAt: string): boolean {
   // The store learns of a revocation a moment after the key ring.
-  return (
-    verification === 'verified' &&
-    !keyRing.isRevoked(alert.keyId) &&
-    Date.parse(alert.issuedAt) - nowMs <= MAX_RELAYED_FUTURE_DATING_MS
-  );
+  return verification === 'verified' && !keyRing.isRevoked(alert.keyId) && alert.issuedAt <= maxIssuedAt;
 }
 
 /** Area and category play no part: a phone relays alerts that do not concern its own user. */
 export function buildInventorySnapshot(sources: InventorySources): InventorySnapshot {
   const { activeAlerts, isRelayEnabled, keyRing, nowMs } = sources;
-  const alerts = activeAlerts.filter((stored) => isRelayable(stored, keyRing, nowMs));
+  // UTC timestamps compare as text, which spares parsing every alert's at every change.
+  const maxIssuedAt = new Date(nowMs + MAX_RELAYED_FUTURE_DATING_MS).toISOString();
+  const alerts = activeAlerts.filter((stored) => isRelayable(stored, keyRing, maxIssuedAt));
   const tombstones = sources.tombstones.filter(
     ({ expiresAtMs, keyId }) => expiresAtMs > nowMs && !keyRing.isRevoked(keyId),
   );

@@ -385,12 +385,12 @@ describe('with a full history', () => {
   it('loads the next page on scrolling', async () => {
     const app = await renderFullHistory();
 
-    for (const y of [9_000, 11_000]) {
+    for (const y of [1_700, 3_500]) {
       const nativeEvent = { contentOffset: { x: 0, y }, contentSize: {}, layoutMeasurement: {} };
       await app.runAndSettle(() => fireEvent.scroll(screen.getByTestId('history-list'), { nativeEvent }));
     }
 
-    expect(listTitles()).toContain('Past 112');
+    expect(listTitles()).toContain('Past 37');
   });
 
   it('searches beyond the loaded pages', async () => {

@@ -7,6 +7,7 @@ import { formatCount } from '../../components/formatCount';
 import { Button, EmptyState, LargeHeader, Screen } from '../../components/ui';
 import { colors, spacing } from '../../design-system';
 import type { HistoryFilter } from '../../lib/alerts/historyFilter';
+import { HISTORY_PAGE_ROW_COUNT } from '../../store/alertsStore';
 import { useHistory } from '../../store/hooks';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { getDateBounds } from './dateRange';
@@ -14,8 +15,6 @@ import { HistoryFilters, NO_FILTERS } from './HistoryFilters';
 import type { FilterValues } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
 import { useStartOfToday } from './useStartOfToday';
-
-const PAGE_ROW_COUNT = 100;
 
 function buildFilter(
   { searchText, category, severity, dateRange }: FilterValues,
@@ -31,7 +30,7 @@ function buildFilter(
 
 export function HistoryScreen(): ReactElement {
   const [filterValues, setFilterValues] = useState(NO_FILTERS);
-  const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
+  const [maxRowCount, setMaxRowCount] = useState(HISTORY_PAGE_ROW_COUNT);
   const [isEditing, setIsEditing] = useState(false);
   const todayMs = useStartOfToday();
   const filter = useMemo(() => buildFilter(filterValues, todayMs), [filterValues, todayMs]);
@@ -40,7 +39,7 @@ export function HistoryScreen(): ReactElement {
 
   function changeFilters(changedValues: Partial<FilterValues>): void {
     setFilterValues((values) => ({ ...values, ...changedValues }));
-    setMaxRowCount(PAGE_ROW_COUNT);
+    setMaxRowCount(HISTORY_PAGE_ROW_COUNT);
   }
 
   if (totalCount === 0) {
@@ -106,7 +105,7 @@ export function HistoryScreen(): ReactElement {
         isEditing={isEditing}
         header={header}
         emptyState={noMatches}
-        onEndReached={() => setMaxRowCount(alerts.length + PAGE_ROW_COUNT)}
+        onEndReached={() => setMaxRowCount(alerts.length + HISTORY_PAGE_ROW_COUNT)}
       />
     </Screen>
   );
