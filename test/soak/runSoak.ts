@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../src/lib/system/durations';
+import { MINUTE_MS } from '../../src/lib/system/durations';
 import { TEST_ACCOUNT } from '../engine/FakeServer';
 import * as invariants from './invariants';
 import { revokeIssuerKey, SOAK_EVENTS } from './soakEvents';
@@ -9,7 +9,6 @@ const STEP_MS = 10 * MINUTE_MS;
 const STEPS_PER_PERIOD = 23;
 /** Ends each 4-hour period. Nothing fails or moves in it, so that "could be reached" has a definite answer. */
 const SETTLING_TIME_MS = 10 * MINUTE_MS;
-const FINAL_UPLOAD_TIME_MS = HOUR_MS;
 
 export interface SoakSummary {
   sentAlertCount: number;
@@ -39,6 +38,20 @@ async function settleAndCheck(world: SoakWorld, durationMs: number): Promise<voi
   invariants.assertNoErrorLogged(world);
 }
 
+/** The server refuses an alert that a fast clock dated in the future. Its issuer taps Retry once that date is past. */
+async function endOutage(world: SoakWorld): Promise<void> {
+  world.phones.forEach(({ device }) => device.networkMonitor.setValue(true));
+  const latestIssueMs = Math.max(...world.sentAlerts.map(({ issuedAt }) => Date.parse(issuedAt)));
+  await settleAndCheck(world, Math.max(SETTLING_TIME_MS, latestIssueMs - world.clock.getTimeMs()));
+  for (const { device } of world.issuerPhones) {
+    device.engine.alertStore
+      .getAlerts(world.sentAlerts.map(({ id }) => id))
+      .filter(({ isOwn, uploadState }) => isOwn && uploadState === 'failed')
+      .forEach(({ alert }) => device.engine.uploadQueue.retryFailedUpload(alert.id));
+  }
+  await settleAndCheck(world, SETTLING_TIME_MS);
+}
+
 /** Runs 30 phones through 72 hours of outage and faults. Rejects when an invariant fails. */
 export async function runSoak(seed: number): Promise<SoakSummary> {
   const world = new SoakWorld(seed);
@@ -59,8 +72,7 @@ export async function runSoak(seed: number): Promise<SoakSummary> {
     await settleAndCheck(world, SETTLING_TIME_MS);
   }
 
-  world.phones.forEach(({ device }) => device.networkMonitor.setValue(true));
-  await settleAndCheck(world, FINAL_UPLOAD_TIME_MS);
+  await endOutage(world);
   invariants.assertSentAlertsReachedFeed(world);
 
   world.phones.forEach(({ device }) => device.database.close());
