@@ -18,6 +18,13 @@ const { id, issuerId, keyId, cancelsId, severity, category, searchTitle, ...RECE
 const NEWEST_FIRST = [desc(alerts.receivedAtMs), desc(sql`rowid`)];
 const NO_ROW_LIMIT = Number.MAX_SAFE_INTEGER;
 
+const IS_UPLOAD_SETTLED = or(eq(alerts.isOwn, false), ne(alerts.uploadState, 'queued'));
+const PRUNING_ORDER = [
+  inArray(alerts.verification, ['unknownKey', 'revokedKey']),
+  and(eq(alerts.state, 'expired'), IS_UPLOAD_SETTLED),
+  and(eq(alerts.state, 'cancelled'), IS_UPLOAD_SETTLED),
+];
+
 function prepareUpsert(database: SqliteDatabase): PreparedWrite {
   const columnEntries = Object.entries(COLUMNS);
   const placeholders = Object.fromEntries(columnEntries.map(([key]) => [key, sql.placeholder(key)]));
@@ -44,6 +51,7 @@ export class AlertRepository {
   private readonly hashQuery: IdQuery;
   private readonly cancellationQuery: IdQuery;
   private readonly unknownKeyQuery: IdQuery;
+  private readonly prunableQueries: IdQuery[];
 
   constructor(private readonly database: SqliteDatabase) {
     const hasId = eq(id, sql.placeholder('alertId'));
@@ -54,6 +62,9 @@ export class AlertRepository {
     this.hashQuery = this.prepareIdQuery(eq(alerts.hash, sql.placeholder('hash')));
     this.cancellationQuery = this.prepareIdQuery(eq(cancelsId, sql.placeholder('targetId')));
     this.unknownKeyQuery = this.prepareIdQuery(eq(alerts.verification, 'unknownKey'), NEWEST_FIRST);
+    this.prunableQueries = PRUNING_ORDER.map((condition) =>
+      this.prepareIdQuery(condition, [asc(alerts.expiresAtMs)], sql.placeholder('maxRowCount')),
+    );
   }
 
   saveAlert(receivedAlert: ReceivedAlert): void {
@@ -133,19 +144,15 @@ export class AlertRepository {
 
   /** Unverified, then expired, then cancelled alerts, each oldest first. Never an own alert that awaits upload. */
   listPrunableIds(maxRowCount: number): string[] {
-    const isUploadSettled = or(eq(alerts.isOwn, false), ne(alerts.uploadState, 'queued'));
-    const conditions = [
-      inArray(alerts.verification, ['unknownKey', 'revokedKey']),
-      and(eq(alerts.state, 'expired'), isUploadSettled),
-      and(eq(alerts.state, 'cancelled'), isUploadSettled),
-    ];
-    const prunableIds = conditions.flatMap((condition) =>
-      listIds(this.prepareIdQuery(condition, [asc(alerts.expiresAtMs)], maxRowCount)),
-    );
+    const prunableIds = this.prunableQueries.flatMap((query) => listIds(query, { maxRowCount }));
     return [...new Set(prunableIds)].slice(0, maxRowCount);
   }
 
-  private prepareIdQuery(condition: SQL | undefined, order: SQL[] = [], maxRowCount = NO_ROW_LIMIT): IdQuery {
+  private prepareIdQuery(
+    condition: SQL | undefined,
+    order: SQL[] = [],
+    maxRowCount: number | Placeholder = NO_ROW_LIMIT,
+  ): IdQuery {
     return this.database
       .select({ id })
       .from(alerts)

@@ -6,12 +6,32 @@ import type { ReceivedAlert } from './ReceivedAlert';
 
 export type Tombstone = typeof tombstones.$inferSelect;
 
+function prepareActiveQuery(database: SqliteDatabase): PreparedQuery<Tombstone> {
+  const cancellations = database
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(
+      and(
+        eq(alerts.cancelsId, tombstones.id),
+        eq(alerts.issuerId, tombstones.issuerId),
+        eq(alerts.verification, 'verified'),
+      ),
+    );
+  return database
+    .select()
+    .from(tombstones)
+    .where(and(gt(tombstones.expiresAtMs, sql.placeholder('nowMs')), notExists(cancellations)))
+    .prepare();
+}
+
 /** Remembers deleted alerts, so that the feed and the mesh do not bring them back. */
 export class TombstoneRepository {
   private readonly idQuery: PreparedQuery<Tombstone>;
   private readonly hashQuery: PreparedQuery<Tombstone>;
+  private readonly activeQuery: PreparedQuery<Tombstone>;
 
   constructor(private readonly database: SqliteDatabase) {
+    this.activeQuery = prepareActiveQuery(database);
     this.idQuery = database
       .select()
       .from(tombstones)
@@ -44,21 +64,7 @@ export class TombstoneRepository {
 
   /** The tombstones of alerts that are neither expired nor cancelled. */
   listActiveTombstones(nowMs: number): Tombstone[] {
-    const cancellations = this.database
-      .select({ id: alerts.id })
-      .from(alerts)
-      .where(
-        and(
-          eq(alerts.cancelsId, tombstones.id),
-          eq(alerts.issuerId, tombstones.issuerId),
-          eq(alerts.verification, 'verified'),
-        ),
-      );
-    return this.database
-      .select()
-      .from(tombstones)
-      .where(and(gt(tombstones.expiresAtMs, nowMs), notExists(cancellations)))
-      .all();
+    return this.activeQuery.all({ nowMs });
   }
 
   deleteExpiredTombstones(nowMs: number): void {
