@@ -13,7 +13,7 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { ComposeScreen } from '../screens/compose/ComposeScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { useAppStore } from '../store/hooks';
+import { useAppStore, useGeodata } from '../store/hooks';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -44,6 +44,8 @@ function createTabOptions(tabName: keyof TabParamList, bottomInset: number): Bot
 export function TabNavigator(): ReactElement {
   const isSignedIn = useAppStore((state) => state.issuerProfile !== null);
   const insets = useSafeAreaInsets();
+  // Opens the asset after the first screen has rendered, so that the first alert shows a name and not coordinates.
+  useGeodata();
   return (
     <Tab.Navigator screenOptions={({ route }) => createTabOptions(route.name, insets.bottom)}>
       <Tab.Screen name="Alerts" component={AlertsScreen} />
