@@ -26,13 +26,13 @@ const PAUSE_SECONDS = 0.24;
 // iOS plays the default sound instead of one that lasts 30 s or more.
 const REPETITION_COUNT = 5;
 
-function synthesize(durationSeconds: number, getSample: (timeSeconds: number) => number): number[] {
+function synthesizeSamples(durationSeconds: number, getSample: (timeSeconds: number) => number): number[] {
   const sampleCount = Math.round(durationSeconds * SAMPLE_RATE_HZ);
   return Array.from({ length: sampleCount }, (_, index) => getSample(index / SAMPLE_RATE_HZ));
 }
 
 function synthesizeNote({ frequencyHz, durationSeconds }: (typeof NOTES)[number]): number[] {
-  return synthesize(durationSeconds, (timeSeconds) => {
+  return synthesizeSamples(durationSeconds, (timeSeconds) => {
     const phase = 2 * Math.PI * frequencyHz * timeSeconds;
     const tone = HARMONIC_AMPLITUDES.reduce(
       (sum, amplitude, index) => sum + amplitude * Math.sin((index + 1) * phase),

@@ -56,12 +56,12 @@ export async function startServer(config: ServerConfig, logger: Logger): Promise
 
   const stopPruning = schedulePruning(database, logger);
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     stopPruning();
     pushServer.close();
     await Promise.all([drainServer(httpServer), drainServer(metricsServer), changeListener.stop()]);
     await database.$client.end();
   }
 
-  return { url, metricsUrl, stop };
+  return { url, metricsUrl, stop: stopServer };
 }

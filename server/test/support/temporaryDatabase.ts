@@ -45,7 +45,7 @@ export async function createTemporaryDatabase({ isMigrated = true } = {}): Promi
   if (isMigrated) await applyMigrations(url);
   const database = openDatabase(url);
 
-  async function drop(): Promise<void> {
+  async function dropDatabase(): Promise<void> {
     await database.$client.end();
     // FORCE is only the fallback: without superuser rights it fails while autovacuum is at work.
     await runMaintenanceStatement(`drop database ${name}`).catch(() =>
@@ -53,5 +53,5 @@ export async function createTemporaryDatabase({ isMigrated = true } = {}): Promi
     );
   }
 
-  return { url, database, drop };
+  return { url, database, drop: dropDatabase };
 }

@@ -37,7 +37,7 @@ export function usePostalSearch(
     return () => clearTimeout(timer);
   }, [query]);
 
-  function search(nextCountry: Country | undefined, nextText: string): void {
+  function searchPostalCode(nextCountry: Country | undefined, nextText: string): void {
     const postalArea = nextCountry && geodata?.findPostalCode(nextCountry.code, nextText);
     setQuery({ country: nextCountry, text: nextText, isUnresolved: !postalArea && nextText.trim() !== '' });
     if (postalArea) {
@@ -50,8 +50,8 @@ export function usePostalSearch(
     text,
     isUnresolved,
     isErrorVisible: isUnresolved && reportedQuery === query,
-    setCountry: (nextCountry) => search(nextCountry, nextCountry.postalCodeFormat ? text : ''),
-    setText: (nextText) => search(country, nextText),
+    setCountry: (nextCountry) => searchPostalCode(nextCountry, nextCountry.postalCodeFormat ? text : ''),
+    setText: (nextText) => searchPostalCode(country, nextText),
     showError: () => setReportedQuery(query),
   };
 }

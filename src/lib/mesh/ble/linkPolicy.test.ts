@@ -13,7 +13,7 @@ function createLinks(outboundCount: number, inboundCount: number, fields: Partia
   );
 }
 
-function decide(links: LinkSummary[], fields: Partial<LinkRequest> = {}, ownPeerId = 'aa') {
+function decideForLinks(links: LinkSummary[], fields: Partial<LinkRequest> = {}, ownPeerId = 'aa') {
   return decideAdmission(
     links,
     { direction: 'inbound', peerId: 'bb', isDigestDifferent: false, ...fields },
@@ -26,29 +26,40 @@ describe('decideAdmission', () => {
   it.each([true, false])(
     'gives the seventh slot away only if the digest differs (%s)',
     (isDigestDifferent) => {
-      expect(decide(createLinks(3, 3), { isDigestDifferent }).isAdmitted).toBe(isDigestDifferent);
+      expect(decideForLinks(createLinks(3, 3), { isDigestDifferent }).isAdmitted).toBe(isDigestDifferent);
     },
   );
 
   it('refuses a fourth outbound link to a peer with the same digest', () => {
-    expect(decide(createLinks(3, 0), { direction: 'outbound' }).isAdmitted).toBe(false);
+    expect(decideForLinks(createLinks(3, 0), { direction: 'outbound' }).isAdmitted).toBe(false);
   });
 
   it('replaces an idle inbound link rather than give inbound sessions the last slot', () => {
     const links = createLinks(0, 6);
 
-    expect(decide(links, { isDigestDifferent: true })).toEqual({ isAdmitted: true, replacedLink: links[0] });
+    expect(decideForLinks(links, { isDigestDifferent: true })).toEqual({
+      isAdmitted: true,
+      replacedLink: links[0],
+    });
   });
 
   it('does not interrupt a transfer to make room', () => {
-    expect(decide(createLinks(0, 6, { usedAtMs: NOW_MS }), { isDigestDifferent: true }).isAdmitted).toBe(
-      false,
-    );
+    expect(
+      decideForLinks(createLinks(0, 6, { usedAtMs: NOW_MS }), { isDigestDifferent: true }).isAdmitted,
+    ).toBe(false);
   });
 
   it('keeps, at both ends, the link of a pair whose central has the lower peer id', () => {
-    const atLowerId = decide([createLink({ direction: 'outbound', peerId: 'bb' })], { peerId: 'bb' }, 'aa');
-    const atHigherId = decide([createLink({ direction: 'outbound', peerId: 'aa' })], { peerId: 'aa' }, 'bb');
+    const atLowerId = decideForLinks(
+      [createLink({ direction: 'outbound', peerId: 'bb' })],
+      { peerId: 'bb' },
+      'aa',
+    );
+    const atHigherId = decideForLinks(
+      [createLink({ direction: 'outbound', peerId: 'aa' })],
+      { peerId: 'aa' },
+      'bb',
+    );
 
     expect([atLowerId.isAdmitted, atHigherId.isAdmitted]).toEqual([false, true]);
   });
@@ -56,7 +67,7 @@ describe('decideAdmission', () => {
   it('replaces the link of a central that connects again', () => {
     const link = createLink({ peerId: 'bb' });
 
-    expect(decide([link])).toEqual({ isAdmitted: true, replacedLink: link });
+    expect(decideForLinks([link])).toEqual({ isAdmitted: true, replacedLink: link });
   });
 });
 
