@@ -74,5 +74,5 @@ function encodeChunk(chunkId: string, content: Buffer): Buffer {
   return Buffer.concat([Buffer.from(chunkId), byteCount, content]);
 }
 
-const figure = [...NOTES.flatMap(synthesizeNote), ...synthesize(PAUSE_SECONDS, () => 0)];
+const figure = [...NOTES.flatMap(synthesizeNote), ...synthesizeSamples(PAUSE_SECONDS, () => 0)];
 writeFileSync(OUTPUT_PATH, encodeWav(Array.from({ length: REPETITION_COUNT }, () => figure).flat()));
